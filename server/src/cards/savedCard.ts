@@ -1,0 +1,64 @@
+import {randomUUID} from 'node:crypto';
+import type {Services} from '../services';
+
+export interface SavedCard {
+  card_ref: string;
+  label: string;
+}
+
+/** Returns the address of the page where the driver enters a card. */
+export async function openCardPage(
+  {db, clock, cards}: Services,
+  userId: string,
+  serverUrl: string,
+): Promise<string> {
+  const id = randomUUID();
+  const url = await cards.startSetup({id, userId}, serverUrl);
+  await db
+    .insertInto('card_setups')
+    .values({id, user_id: userId, created_at: clock.now()})
+    .execute();
+  return url;
+}
+
+/** Asks the processor what became of the driver's card pages. A browser's word is never taken for it. */
+export async function collectSavedCard(
+  {db, cards}: Services,
+  userId: string,
+): Promise<void> {
+  const setups = await db
+    .selectFrom('card_setups')
+    .select('id')
+    .where('user_id', '=', userId)
+    .orderBy('created_at')
+    .execute();
+  for (const {id} of setups) {
+    const outcome = await cards.readSetup({id, userId});
+    if (outcome.status === 'pending') continue;
+    await db.transaction().execute(async tx => {
+      const collected = await tx
+        .deleteFrom('card_setups')
+        .where('id', '=', id)
+        .returning('id')
+        .executeTakeFirst();
+      if (!collected || outcome.status !== 'succeeded') return;
+      const card: SavedCard = {card_ref: outcome.cardRef, label: outcome.label};
+      await tx
+        .insertInto('saved_cards')
+        .values({user_id: userId, ...card})
+        .onConflict(conflict => conflict.column('user_id').doUpdateSet(card))
+        .execute();
+    });
+  }
+}
+
+export function savedCard(
+  {db}: Services,
+  userId: string,
+): Promise<SavedCard | undefined> {
+  return db
+    .selectFrom('saved_cards')
+    .select(['card_ref', 'label'])
+    .where('user_id', '=', userId)
+    .executeTakeFirst();
+}

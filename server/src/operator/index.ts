@@ -1,0 +1,6 @@
+import type {Subject} from '../subject';
+import {operatorSchema} from './tables';
+
+export const operator: Subject = {
+  migrations: {'0070_operator': operatorSchema},
+};

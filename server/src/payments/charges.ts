@@ -1,0 +1,130 @@
+import type {Payment} from '@vms/core/api/payments';
+import {sqlState} from '../database/pool';
+import {prepared} from '../database/prepared';
+import type {Db} from '../database/tables';
+import {Refusal} from '../http/refusal';
+import {postEntries, type Entry} from '../ledger/entries';
+import {batched} from '../lib/batched';
+import type {Services} from '../services';
+import {
+  decideCharge,
+  keyInShop,
+  type ChargeRequest,
+  type MadePayment,
+  type Till,
+} from './chargeRules';
+import {lockTokens, saveTokens} from './lockedTokens';
+import type {PayWatchers} from './payActivity';
+import {toPayment} from './receipts';
+
+const findPaymentsByKey = prepared<
+  MadePayment,
+  [keys: (string | null)[], vendorIds: string[]]
+>(
+  'find_payments_by_key',
+  `select p.id, p.driver_id, p.vendor_id, p.amount_cents, p.service_type, p.idempotency_key, p.created_at
+   from unnest($1::text[], $2::uuid[]) as wanted (key, vendor_id)
+   join payments p on p.idempotency_key = wanted.key and p.vendor_id = wanted.vendor_id`,
+);
+
+const insertPayments = prepared<never, [rows: string, now: Date]>(
+  'insert_payments',
+  `insert into payments (id, driver_id, vendor_id, amount_cents, service_type, idempotency_key, created_at)
+   select *, $2::timestamptz from json_to_recordset($1::text::json) as (
+     id uuid, driver_id uuid, vendor_id uuid, amount_cents bigint, service_type text, idempotency_key text
+   )`,
+);
+
+async function openTill(
+  tx: Db,
+  {clock}: Services,
+  requests: ChargeRequest[],
+): Promise<Till> {
+  const tokens = await lockTokens(
+    tx,
+    requests.map(request => request.tokenId),
+  );
+  // Read under the locks, so a resent charge sees the payment that its first sending made.
+  const paid = await findPaymentsByKey(
+    tx,
+    requests.map(request => request.idempotencyKey),
+    requests.map(request => request.shop.id),
+  );
+  return {
+    now: clock.now(),
+    tokens,
+    paymentsByKey: new Map(
+      paid.map(payment => [
+        keyInShop(payment.vendor_id, payment.idempotency_key),
+        payment,
+      ]),
+    ),
+    changedTokens: new Set(),
+    newPayments: [],
+  };
+}
+
+async function saveTill(
+  tx: Db,
+  {now, changedTokens, newPayments}: Till,
+): Promise<void> {
+  await saveTokens(tx, changedTokens);
+  if (newPayments.length === 0) return;
+  await insertPayments(tx, JSON.stringify(newPayments), now);
+  const entries = newPayments.map((payment): Entry => ({
+    kind: 'payment',
+    sourceId: payment.id,
+    wallet: payment.driver_id,
+    shop: payment.vendor_id,
+    amountCents: payment.amount_cents,
+  }));
+  await postEntries(tx, entries, now);
+}
+
+/** Charges that are waiting together share one transaction, and nobody is answered before it commits. */
+export function chargeTaker(
+  services: Services,
+  watchers: PayWatchers,
+): (request: ChargeRequest) => Promise<Payment> {
+  async function chargeTogether(
+    requests: ChargeRequest[],
+  ): Promise<(Payment | Error)[]> {
+    const {till, replies} = await services.db
+      .transaction()
+      .execute(async tx => {
+        const opened = await openTill(tx, services, requests);
+        const decided = requests.map(request => {
+          const outcome = decideCharge(opened, request);
+          return 'code' in outcome
+            ? new Refusal(outcome)
+            : toPayment(
+                {...outcome, business_name: request.shop.business_name ?? ''},
+                services.isTestMoney,
+              );
+        });
+        await saveTill(tx, opened);
+        return {till: opened, replies: decided};
+      });
+    for (const token of till.changedTokens) watchers.wake(token.driver_id);
+    return replies;
+  }
+
+  return batched(async (requests: ChargeRequest[]) => {
+    try {
+      return await chargeTogether(requests);
+    } catch (error) {
+      // Only an error from the database itself proves that nothing was committed.
+      if (!sqlState(error)) throw error;
+      // Alone, a bad request cannot fail its neighbours, and one that lost a race for its key finds the winner.
+      const replies: (Payment | Error)[] = [];
+      for (const request of requests) {
+        replies.push(
+          ...(await chargeTogether([request]).catch((failure: Error) => [
+            failure,
+          ])),
+        );
+      }
+      return replies;
+    }
+  });
+}

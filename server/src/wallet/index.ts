@@ -1,0 +1,82 @@
+import {accountRefusals} from '@vms/core/api/accounts';
+import {
+  listWalletTxns,
+  readWallet,
+  startCardSetup,
+  topUp,
+} from '@vms/core/api/wallet';
+import {SECOND_MS} from '@vms/core/duration';
+import {sumCents} from '@vms/core/money';
+import type {Caller} from '../accounts/sessions';
+import {pendingCharges, settlePendingCharges} from '../cards/cardCharges';
+import {collectSavedCard, openCardPage, savedCard} from '../cards/savedCard';
+import {processRateLimit} from '../http/rateLimit';
+import {Refusal} from '../http/refusal';
+import type {Router} from '../http/router';
+import {walletBalance} from '../ledger/wallets';
+import {within} from '../lib/within';
+import type {Services} from '../services';
+import type {Subject} from '../subject';
+import {topUpWallet} from './topUp';
+import {walletTransactions} from './transactions';
+
+/** A slow card processor must not hold up the balance. */
+const CARD_NEWS_WAIT_MS = 2 * SECOND_MS;
+
+function walletRoutes(router: Router, services: Services): void {
+  const {db, settings, isTestMoney, log} = services;
+  const cardPages = processRateLimit({tries: 30, perSeconds: 900});
+  const topUps = processRateLimit({
+    tries: isTestMoney ? 600 : 20,
+    perSeconds: 600,
+  });
+
+  function requireProvedEmail(caller: Caller): void {
+    if (!isTestMoney && !caller.email_proved)
+      throw new Refusal(accountRefusals.email_unproved);
+  }
+
+  router.on(readWallet, async ({caller}) => {
+    const cardNews = Promise.all([
+      collectSavedCard(services, caller.id),
+      settlePendingCharges(services, caller.id),
+    ]);
+    await within(
+      CARD_NEWS_WAIT_MS,
+      cardNews.catch((err: unknown) =>
+        log.warn({err}, 'card news unavailable'),
+      ),
+    );
+    const card = await savedCard(services, caller.id);
+    return {
+      balance_cents: await walletBalance(db, caller.id),
+      pending_cents: sumCents(
+        (await pendingCharges(services, caller.id)).map(
+          charge => charge.amount_cents,
+        ),
+      ),
+      card: card ? {label: card.label} : null,
+      test_money: isTestMoney,
+    };
+  });
+
+  router.on(listWalletTxns, ({caller, query}) =>
+    walletTransactions(db, caller.id, query),
+  );
+
+  router.on(startCardSetup, async ({caller, request}) => {
+    requireProvedEmail(caller);
+    await cardPages.spend(caller.id);
+    const serverUrl =
+      settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`;
+    return {setup_url: await openCardPage(services, caller.id, serverUrl)};
+  });
+
+  router.on(topUp, async ({caller, body, idempotencyKey}) => {
+    requireProvedEmail(caller);
+    await topUps.spend(caller.id);
+    return topUpWallet(services, caller.id, body.amount_cents, idempotencyKey);
+  });
+}
+
+export const wallet: Subject = {routes: walletRoutes};

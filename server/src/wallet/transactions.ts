@@ -1,0 +1,105 @@
+import type {Page, PageQuery} from '@vms/core/api/page';
+import type {WalletTxn} from '@vms/core/api/wallet';
+import type {CardChargeRow} from '../cards/tables';
+import {newestFirst, toPage} from '../database/paging';
+import type {Db} from '../database/tables';
+import {receiptNumberOf} from '../payments/receiptNumber';
+
+interface ShopMovement {
+  id: string;
+  payment_id: string;
+  driver_id: string;
+  vendor_id: string;
+  business_name: string;
+  service_type: string;
+  amount_cents: number;
+  created_at: Date;
+}
+
+export function cardChargeTxn({
+  id,
+  user_id,
+  kind,
+  amount_cents,
+  status,
+  created_at,
+}: CardChargeRow): WalletTxn {
+  return {
+    id,
+    user_id,
+    kind,
+    amount_cents,
+    status,
+    vendor_id: null,
+    business_name: null,
+    service_type: null,
+    payment_id: null,
+    external_ref: id,
+    created_at: created_at.toISOString(),
+  };
+}
+
+function shopTxn(
+  kind: 'payment' | 'refund',
+  {driver_id, ...movement}: ShopMovement,
+): WalletTxn {
+  return {
+    ...movement,
+    user_id: driver_id,
+    kind,
+    amount_cents:
+      kind === 'payment' ? -movement.amount_cents : movement.amount_cents,
+    status: 'succeeded',
+    external_ref: receiptNumberOf(movement.payment_id),
+    created_at: movement.created_at.toISOString(),
+  };
+}
+
+const SHOP_COLUMNS = [
+  'payments.id as payment_id',
+  'payments.driver_id',
+  'payments.vendor_id',
+  'business_name',
+  'service_type',
+] as const;
+
+/** Reads one page from each source and keeps the newest page of them all. */
+export async function walletTransactions(
+  db: Db,
+  driverId: string,
+  page: PageQuery,
+): Promise<Page<WalletTxn>> {
+  const withShops = db
+    .selectFrom('payments')
+    .innerJoin('vendors', 'vendors.id', 'payments.vendor_id')
+    .select(SHOP_COLUMNS);
+  const [cardCharges, payments, refunds] = await Promise.all([
+    newestFirst(
+      db.selectFrom('card_charges').selectAll().where('user_id', '=', driverId),
+      'card_charges',
+      page,
+    ).execute(),
+    newestFirst(
+      withShops
+        .select(['payments.id', 'amount_cents', 'created_at'])
+        .where('driver_id', '=', driverId),
+      'payments',
+      page,
+    ).execute(),
+    newestFirst(
+      withShops
+        .innerJoin('refunds', 'refunds.payment_id', 'payments.id')
+        .select(['refunds.id', 'refunds.amount_cents', 'refunds.created_at'])
+        .where('refunds.driver_id', '=', driverId),
+      'refunds',
+      page,
+    ).execute(),
+  ]);
+
+  const found = [
+    ...cardCharges.map(cardChargeTxn),
+    ...payments.map(payment => shopTxn('payment', payment)),
+    ...refunds.map(refund => shopTxn('refund', refund)),
+  ].sort((a, b) => (a.created_at + a.id < b.created_at + b.id ? 1 : -1));
+  return toPage(found, page);
+}
