@@ -1,0 +1,102 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View, type AccessibilityProps} from 'react-native';
+import {space, type ColorRole, type Tone} from '../constant/theme';
+import Column from './Column';
+import Icon, {type IconName} from './Icon';
+import IconDisc from './IconDisc';
+import Text from './Text';
+import Touchable from './Touchable';
+
+export interface ListRowProps extends AccessibilityProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** An amount or a setting's value, at the right. */
+  value?: string;
+  valueColor?: ColorRole;
+  /** At the right, under any value: a pill, a switch or a button. */
+  trailing?: ReactNode;
+  /** A small square icon, as in settings. */
+  compact?: boolean;
+  destructive?: boolean;
+  disabled?: boolean;
+  onPress?(): void;
+}
+
+/** Put one in a flush `Card`, or several in a `Group`. */
+export default function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  value,
+  valueColor,
+  trailing,
+  compact,
+  destructive,
+  disabled,
+  onPress,
+  ...access
+}: ListRowProps): ReactElement {
+  const style = [styles.row, disabled && styles.disabled];
+  const content = (
+    <>
+      {icon && (
+        <IconDisc
+          icon={icon}
+          tone={
+            destructive ? 'danger' : (tone ?? (compact ? 'neutral' : 'blue'))
+          }
+          size={compact ? 32 : 44}
+          square={compact}
+        />
+      )}
+      <Column fill gap={1}>
+        <Text variant="rowTitle" color={destructive ? 'danger' : 'heading'}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
+      </Column>
+      {value || trailing ? (
+        <Column gap={2} align="flex-end" style={styles.end}>
+          {value ? (
+            <Text
+              variant={compact ? 'meta' : 'strong'}
+              color={valueColor}
+              style={styles.value}>
+              {value}
+            </Text>
+          ) : null}
+          {trailing}
+        </Column>
+      ) : null}
+      {onPress && !destructive && !trailing && (compact || !value) && (
+        <Icon name="chevron-forward" size={16} color="secondary" />
+      )}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable {...access} disabled={disabled} onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View {...access} style={style}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    paddingHorizontal: 14,
+    paddingVertical: space.gap,
+  },
+  end: {maxWidth: '45%'},
+  value: {textAlign: 'right', maxWidth: '100%'},
+  disabled: {opacity: 0.5},
+});

@@ -1,0 +1,115 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import {useState, type ReactElement, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {radius} from '../constant/theme';
+import {themedStyles} from '../context/theme';
+import Column from './Column';
+import DiscardDialog from './DiscardDialog';
+import IconButton from './IconButton';
+import Overlay from './Overlay';
+import Row from './Row';
+import Text from './Text';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  onClose(): void;
+  /** Typed text would be lost, so closing asks first. */
+  dirty?: boolean;
+  /** Defaults to true: mounting the sheet only while it is open also gives a fresh form. */
+  visible?: boolean;
+  children: ReactNode;
+}
+
+// The library's own background and handle announce themselves as sliders.
+function Background({style}: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactElement {
+  return <View style={useStyles().handle} />;
+}
+
+export default function Sheet({
+  title,
+  subtitle,
+  onClose,
+  dirty = false,
+  visible = true,
+  children,
+}: Props): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [asking, setAsking] = useState(false);
+  const dismiss = (): void => (dirty ? setAsking(true) : onClose());
+
+  return (
+    <Overlay visible={visible} label={title} onDismiss={dismiss}>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        topInset={insets.top + 16}
+        enablePanDownToClose={!dirty}
+        enableContentPanningGesture={false}
+        keyboardBlurBehavior="restore"
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        onClose={onClose}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <Column
+            gap={16}
+            style={[styles.content, {paddingBottom: insets.bottom + 20}]}>
+            <Row align="flex-start">
+              <Column fill gap={2} style={styles.titles}>
+                <Text role="heading" variant="title">
+                  {title}
+                </Text>
+                {subtitle ? <Text color="secondary">{subtitle}</Text> : null}
+              </Column>
+              <IconButton
+                icon="close"
+                label={t('common.close')}
+                onPress={dismiss}
+              />
+            </Row>
+            {children}
+          </Column>
+        </BottomSheetScrollView>
+      </BottomSheet>
+      {asking && (
+        <DiscardDialog
+          onKeep={() => setAsking(false)}
+          onDiscard={() => {
+            setAsking(false);
+            onClose();
+          }}
+        />
+      )}
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: 2,
+    backgroundColor: colors.border,
+  },
+  content: {paddingHorizontal: 20},
+  titles: {paddingTop: 8},
+}));

@@ -1,0 +1,18 @@
+import type {StackEntry} from '../../Navigations/routes';
+import ShopPendingScreen from './ShopPendingScreen';
+import SignInScreen from './SignInScreen';
+import SignUpScreen from './SignUpScreen';
+
+declare module '../../Navigations/routes' {
+  interface StackParams {
+    SignIn: undefined;
+    SignUp: {email: string};
+    ShopPending: undefined;
+  }
+}
+
+export const authScreens: StackEntry[] = [
+  {name: 'SignIn', component: SignInScreen, audience: 'signedOut'},
+  {name: 'SignUp', component: SignUpScreen, audience: 'signedOut'},
+  {name: 'ShopPending', component: ShopPendingScreen, audience: 'vendor'},
+];

@@ -1,0 +1,7 @@
+import type {OnboardingStep} from '../Screens/Onboarding/StepFrame';
+import CardStep from '../Screens/Wallet/CardStep';
+
+export const onboardingSteps: OnboardingStep[] = [
+  // In order. The id is saved on the phone once the step is done or skipped.
+  {id: 'card', component: CardStep},
+];

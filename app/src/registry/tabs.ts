@@ -1,0 +1,11 @@
+import type {TabEntry} from '../Navigations/routes';
+import {accountTab} from '../Screens/Account/routes';
+import {driverHomeTab} from '../Screens/Home/routes';
+import {walletTab} from '../Screens/Wallet/routes';
+
+export const tabs: TabEntry[] = [
+  // From left to right. Each role sees its own.
+  driverHomeTab,
+  walletTab,
+  accountTab,
+];

@@ -1,0 +1,103 @@
+import {commonRefusals} from '@vms/core/api/refusals';
+import {topUp, type WalletTxn} from '@vms/core/api/wallet';
+import {MINUTE_MS} from '@vms/core/duration';
+import {formatMoney} from '@vms/core/money';
+import {t} from '../i18n';
+import {newId} from '../lib/newId';
+import {saveNow, store, type RootState} from '../redux/store';
+import {
+  topUpClosed,
+  topUpStarted,
+  type TopUpAttempt,
+} from '../redux/topUpAttempt';
+import {api} from './api';
+import {errorMessage, PlainError, refusalOf, UNANSWERED} from './apiError';
+import {callApi} from './http';
+import {toast} from './toast';
+import {WALLET_TAG} from './wallet';
+
+/** A request that never arrived is charged when resent, so an old one waits for the driver. */
+const RESEND_UNASKED_MS = 10 * MINUTE_MS;
+
+/** These come before the server looks at the key, so they say nothing of an earlier try. */
+const SAYS_NOTHING: string[] = [
+  commonRefusals.unauthorized.code,
+  commonRefusals.rate_limited.code,
+];
+
+let sending = false;
+
+export function isRecent({startedAt}: TopUpAttempt): boolean {
+  return Math.abs(Date.now() - startedAt) < RESEND_UNASKED_MS;
+}
+
+function close(): void {
+  store.dispatch(topUpClosed());
+  store.dispatch(api.util.invalidateTags([WALLET_TAG]));
+}
+
+function announce({status, amount_cents}: WalletTxn): void {
+  const amount = formatMoney(amount_cents);
+  if (status === 'failed') throw new PlainError(t('wallet.top_up_failed'));
+  if (status === 'pending') toast.info(t('wallet.top_up_pending', {amount}));
+  else toast.success(t('wallet.top_up_done', {amount}));
+}
+
+async function sendAttempt(
+  {idempotencyKey, amountCents}: TopUpAttempt,
+  isResend: boolean,
+): Promise<void> {
+  const txn = await callApi(topUp, {
+    body: {amount_cents: amountCents},
+    idempotencyKey,
+  }).catch(error => {
+    const refusal = refusalOf(error);
+    if (refusal && !(isResend && SAYS_NOTHING.includes(refusal.code))) close();
+    throw error;
+  });
+  close();
+  announce(txn);
+}
+
+/** Charges the card. The key is on disk first, and stays until the outcome is known. */
+export async function startTopUp(amountCents: number): Promise<void> {
+  if (sending || store.getState().topUpAttempt.open) throw UNANSWERED;
+  const attempt = {idempotencyKey: newId(), amountCents, startedAt: Date.now()};
+  sending = true;
+  try {
+    store.dispatch(topUpStarted(attempt));
+    await saveNow().catch(error => {
+      store.dispatch(topUpClosed());
+      throw error;
+    });
+    await sendAttempt(attempt, false);
+  } finally {
+    sending = false;
+  }
+}
+
+/** Resends the open attempt under its key, which the server charges at most once. */
+export async function resendTopUp(): Promise<void> {
+  const attempt = store.getState().topUpAttempt.open;
+  if (!attempt || sending) return;
+  sending = true;
+  try {
+    await sendAttempt(attempt, true);
+  } catch (error) {
+    if (
+      error instanceof PlainError ||
+      (refusalOf(error) && !store.getState().topUpAttempt.open)
+    )
+      toast.error(errorMessage(error));
+  } finally {
+    sending = false;
+  }
+}
+
+export function topUpWarning({
+  topUpAttempt: {open},
+}: RootState): string | undefined {
+  return open
+    ? t('wallet.sign_out_warning', {amount: formatMoney(open.amountCents)})
+    : undefined;
+}
