@@ -11,8 +11,6 @@ import type {IconName} from '../Components/Icon';
 /** Each area adds its screens here from its own `routes.ts`, by module augmentation. */
 export interface StackParams {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  Pay: undefined;
-  Receipt: {paymentId: string};
 }
 
 export type TabName = 'Home' | 'Vehicles' | 'Wallet' | 'Help' | 'Account';

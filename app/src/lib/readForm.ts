@@ -90,3 +90,9 @@ export function readForm<Values extends object, Body>(
   );
   return {body, errors: Object.fromEntries(broken) as FieldMessages<Values>};
 }
+
+/** The amount in a money field so far, for a button that states it. */
+export function centsIn(typed: string): number | undefined {
+  const money = parseMoney(typed);
+  return 'cents' in money ? money.cents : undefined;
+}

@@ -1,9 +1,17 @@
 import type {StackEntry} from '../Navigations/routes';
 import {authScreens} from '../Screens/Auth/routes';
 import {onboardingScreens} from '../Screens/Onboarding/routes';
+import {payScreens} from '../Screens/Pay/routes';
+import {receiptScreens} from '../Screens/Receipt/routes';
+import {scanScreens} from '../Screens/Scan/routes';
+import {shopScreens} from '../Screens/Shop/routes';
 
 export const screens: StackEntry[] = [
   // Each area lists its own screens in its routes.ts.
   ...authScreens,
   ...onboardingScreens,
+  ...payScreens,
+  ...receiptScreens,
+  ...scanScreens,
+  ...shopScreens,
 ];

@@ -1,7 +1,9 @@
 import type {RootState} from '../redux/store';
+import {tillWarning} from '../Screens/Shop/tillRecovery';
 import {topUpWarning} from '../service/topUp';
 
 export const signOutWarnings: ((state: RootState) => string | undefined)[] = [
   // Each says what signing out now would lose, or nothing.
   topUpWarning,
+  tillWarning,
 ];

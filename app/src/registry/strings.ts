@@ -1,6 +1,10 @@
 import account from '../i18n/en/account.json';
 import auth from '../i18n/en/auth.json';
 import common from '../i18n/en/common.json';
+import pay from '../i18n/en/pay.json';
+import receipt from '../i18n/en/receipt.json';
+import scan from '../i18n/en/scan.json';
+import shop from '../i18n/en/shop.json';
 import wallet from '../i18n/en/wallet.json';
 
 /** One file per area. A key is the area's name, a dot, and the name in its file. */
@@ -8,5 +12,9 @@ export const english = {
   account,
   auth,
   common,
+  pay,
+  receipt,
+  scan,
+  shop,
   wallet,
 };

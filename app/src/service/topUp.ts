@@ -1,6 +1,4 @@
-import {commonRefusals} from '@vms/core/api/refusals';
 import {topUp, type WalletTxn} from '@vms/core/api/wallet';
-import {MINUTE_MS} from '@vms/core/duration';
 import {formatMoney} from '@vms/core/money';
 import {t} from '../i18n';
 import {newId} from '../lib/newId';
@@ -13,23 +11,11 @@ import {
 import {api} from './api';
 import {errorMessage, PlainError, refusalOf, UNANSWERED} from './apiError';
 import {callApi} from './http';
+import {verdictIn} from './moneyAttempt';
 import {toast} from './toast';
 import {WALLET_TAG} from './wallet';
 
-/** A request that never arrived is charged when resent, so an old one waits for the driver. */
-const RESEND_UNASKED_MS = 10 * MINUTE_MS;
-
-/** These come before the server looks at the key, so they say nothing of an earlier try. */
-const SAYS_NOTHING: string[] = [
-  commonRefusals.unauthorized.code,
-  commonRefusals.rate_limited.code,
-];
-
 let sending = false;
-
-export function isRecent({startedAt}: TopUpAttempt): boolean {
-  return Math.abs(Date.now() - startedAt) < RESEND_UNASKED_MS;
-}
 
 function close(): void {
   store.dispatch(topUpClosed());
@@ -51,8 +37,7 @@ async function sendAttempt(
     body: {amount_cents: amountCents},
     idempotencyKey,
   }).catch(error => {
-    const refusal = refusalOf(error);
-    if (refusal && !(isResend && SAYS_NOTHING.includes(refusal.code))) close();
+    if (isResend ? verdictIn(error) : refusalOf(error)) close();
     throw error;
   });
   close();

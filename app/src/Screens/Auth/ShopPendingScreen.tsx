@@ -11,6 +11,7 @@ import {useOffline} from '../../hooks/useOffline';
 import {useUser} from '../../hooks/useUser';
 import {refreshProfile} from '../../service/session';
 import RowGroup from '../Account/components/RowGroup';
+import TillNotices from '../Shop/components/TillNotices';
 
 const ASK_EVERY_MS = 4 * SECOND_MS;
 
@@ -32,6 +33,7 @@ export default function ShopPendingScreen(): ReactElement {
 
   return (
     <Screen onRefresh={refreshProfile}>
+      <TillNotices />
       <ResultPage
         outcome={status === 'pending' ? 'waiting' : 'failure'}
         icon={status === 'pending' ? 'storefront-outline' : 'pause'}

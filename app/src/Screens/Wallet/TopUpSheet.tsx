@@ -4,7 +4,6 @@ import {
   MAX_TOPUP_CENTS,
   MIN_TOPUP_CENTS,
   centsToDecimal,
-  parseMoney,
 } from '@vms/core/money';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -21,6 +20,7 @@ import TestMoneyLabel from '../../Components/TestMoneyLabel';
 import Text from '../../Components/Text';
 import {useForm, type Form} from '../../hooks/useForm';
 import {useOffline} from '../../hooks/useOffline';
+import {centsIn} from '../../lib/readForm';
 import {useAppSelector} from '../../redux/hooks';
 import {isUnanswered} from '../../service/apiError';
 import {startTopUp} from '../../service/topUp';
@@ -32,11 +32,6 @@ const QUICK_AMOUNTS = [2500, 5000, 10_000].map(value => ({
   value,
   label: formatMoney(value).replace('.00', ''),
 }));
-
-function centsIn(typed: string): number | undefined {
-  const money = parseMoney(typed);
-  return 'cents' in money ? money.cents : undefined;
-}
 
 function AmountForm({
   form,

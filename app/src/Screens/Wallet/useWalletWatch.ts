@@ -4,7 +4,8 @@ import {useCallback, useEffect, useRef} from 'react';
 import {useOffline} from '../../hooks/useOffline';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {api} from '../../service/api';
-import {isRecent, resendTopUp} from '../../service/topUp';
+import {isRecent} from '../../service/moneyAttempt';
+import {resendTopUp} from '../../service/topUp';
 import {useWallet, WALLET_TXNS_TAG, walletQuery} from '../../service/wallet';
 
 const QUIET_POLL_MS = 30 * SECOND_MS;

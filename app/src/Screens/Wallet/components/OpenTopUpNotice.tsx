@@ -4,7 +4,8 @@ import {useTranslation} from 'react-i18next';
 import Notice from '../../../Components/Notice';
 import {useOffline} from '../../../hooks/useOffline';
 import {useAppSelector} from '../../../redux/hooks';
-import {isRecent, resendTopUp} from '../../../service/topUp';
+import {isRecent} from '../../../service/moneyAttempt';
+import {resendTopUp} from '../../../service/topUp';
 
 /** Stands while a top-up's outcome is unknown. */
 export default function OpenTopUpNotice(): ReactElement | null {
