@@ -25,7 +25,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Over a sheet, render it inside that sheet: iOS stacks modals only when they are nested. */
+/** To show it over a sheet, render it inside that sheet. */
 export default function ConfirmDialog({
   title,
   text,

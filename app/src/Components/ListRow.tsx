@@ -9,6 +9,8 @@ import Touchable from './Touchable';
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
+  /** Cuts a long title short, where a tap shows it in full. */
+  titleLines?: number;
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
@@ -27,6 +29,7 @@ export interface ListRowProps extends AccessibilityProps {
 /** Put one in a flush `Card`, or several in a `Group`. */
 export default function ListRow({
   title,
+  titleLines,
   subtitle,
   icon,
   tone,
@@ -53,7 +56,10 @@ export default function ListRow({
         />
       )}
       <Column fill gap={1}>
-        <Text variant="rowTitle" color={destructive ? 'danger' : 'heading'}>
+        <Text
+          numberOfLines={titleLines}
+          variant="rowTitle"
+          color={destructive ? 'danger' : 'heading'}>
           {title}
         </Text>
         {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
@@ -64,6 +70,7 @@ export default function ListRow({
             <Text
               variant={compact ? 'meta' : 'strong'}
               color={valueColor}
+              numberOfLines={compact ? 2 : undefined}
               style={styles.value}>
               {value}
             </Text>

@@ -1,5 +1,11 @@
-import type {ReactElement, ReactNode} from 'react';
-import {Modal, Pressable, StyleSheet} from 'react-native';
+import {Portal, PortalProvider} from '@gorhom/portal';
+import {
+  createContext,
+  useContext,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {Modal, Platform, Pressable, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useReducedMotion} from 'react-native-reanimated';
 import {themedStyles} from '../context/theme';
@@ -12,36 +18,56 @@ interface Props {
   children: ReactNode;
 }
 
+const InsideOverlay = createContext(false);
+
 /** The dimmed layer under sheets and dialogs. */
 export default function Overlay({
   visible,
   label,
   onDismiss,
   children,
-}: Props): ReactElement {
+}: Props): ReactElement | null {
   const styles = useStyles();
+  const nested = useContext(InsideOverlay);
+  const animationType = useReducedMotion() ? 'none' : 'fade';
+  const layer = (
+    <View
+      accessibilityViewIsModal
+      onAccessibilityEscape={onDismiss}
+      style={[StyleSheet.absoluteFill, styles.layer]}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={onDismiss}
+        style={StyleSheet.absoluteFill}
+      />
+      {children}
+    </View>
+  );
+
+  // iOS can leave a modal stuck when one above it closes in the same instant, so it gets only one.
+  if (nested && Platform.OS === 'ios')
+    return visible ? <Portal>{layer}</Portal> : null;
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
+      animationType={animationType}
       visible={visible}
       onRequestClose={onDismiss}>
-      <GestureHandlerRootView style={styles.layer}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onDismiss}
-          style={StyleSheet.absoluteFill}
-        />
-        {children}
+      <GestureHandlerRootView style={styles.fill}>
+        <InsideOverlay value>
+          <PortalProvider>{layer}</PortalProvider>
+        </InsideOverlay>
       </GestureHandlerRootView>
     </Modal>
   );
 }
 
 const useStyles = themedStyles(({colors}) => ({
-  layer: {flex: 1, justifyContent: 'center', backgroundColor: colors.scrim},
+  fill: {flex: 1},
+  layer: {justifyContent: 'center', backgroundColor: colors.scrim},
 }));

@@ -1,6 +1,13 @@
-import {useState, type ReactElement} from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type TextInput} from 'react-native';
 import {fonts} from '../constant/typography';
 import {fieldError, type Form} from '../hooks/useForm';
 import BareInput, {type BareInputProps} from './BareInput';
@@ -33,12 +40,28 @@ export default function TextField<Values>({
   suffix,
   large,
   secureTextEntry,
+  ref,
   ...input
 }: TextFieldProps<Values>): ReactElement {
   const {t} = useTranslation();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const error = fieldError(form, name);
+  const box = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => box.current as TextInput);
+
+  // Focus scrolls the first problem into view. Only a new try moves it, never typing.
+  const settledTries = form.isSubmitting ? 0 : form.submitCount;
+  const focusIfFirstAtFault = useEffectEvent(() => {
+    if (
+      Object.keys(form.values as object).find(key => key in form.errors) ===
+      name
+    )
+      box.current?.focus();
+  });
+  useEffect(() => {
+    if (settledTries > 0) focusIfFirstAtFault();
+  }, [settledTries]);
 
   return (
     <Field label={label} hint={hint} error={error}>
@@ -50,6 +73,7 @@ export default function TextField<Values>({
           </Text>
         ) : null}
         <BareInput
+          ref={box}
           aria-label={label}
           aria-invalid={Boolean(error)}
           value={String(form.values[name] ?? '')}

@@ -4,10 +4,11 @@ import {
   type FormikProps,
   type FormikValues,
 } from 'formik';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {readForm, type FormRules} from '../lib/readForm';
 import {errorMessage, refusalOf} from '../service/apiError';
 import {haptics} from '../service/haptics';
+import {toast} from '../service/toast';
 
 interface Options<Values, Body> extends FormRules<Values, Body> {
   initialValues: Values;
@@ -31,6 +32,12 @@ export function useForm<Values extends FormikValues, Body = Values>(
   options: Options<Values, Body>,
 ): Form<Values> {
   const submitting = useRef(false);
+  const onScreen = useRef(true);
+  useEffect(() => {
+    onScreen.current = true;
+    return () => void (onScreen.current = false);
+  }, []);
+
   const formik = useFormik<Values>({
     initialValues: options.initialValues,
     // Checking on blur would wipe a refusal from a field that has not changed.
@@ -42,6 +49,8 @@ export function useForm<Values extends FormikValues, Body = Values>(
       try {
         await options.onSubmit(readForm(values, options).body, values);
       } catch (error) {
+        // The form may have been closed while it waited.
+        if (!onScreen.current) return toast.error(errorMessage(error));
         haptics.error();
         const refusal = refusalOf(error);
         const field =

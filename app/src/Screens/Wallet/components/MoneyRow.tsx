@@ -49,6 +49,7 @@ function MoneyRow({txn}: {txn: WalletTxn}): ReactElement {
       })}
       {...(arrived && {valueColor: 'success'})}
       title={titleOf(txn, t)}
+      titleLines={2}
       subtitle={[txn.service_type, formatWhen(txn.created_at)]
         .filter(Boolean)
         .join('\n')}
