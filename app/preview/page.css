@@ -20,6 +20,7 @@
 }
 
 html {
+  color-scheme: light dark;
   height: 100%;
   background: light-dark(#e5e7eb, #05090f);
 }

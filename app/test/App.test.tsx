@@ -1,11 +1,18 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import * as Keychain from 'react-native-keychain';
 import App from '../App';
 import DayPicker from '../src/Components/DayPicker';
 import {answerWith, sampleUser} from './support';
 
-const PATIENT = {timeout: 10_000};
+configure({asyncUtilTimeout: 10_000});
+
 const REPLIES = {
   '/auth/signin': {token: 'token', user: sampleUser()},
   '/me': sampleUser(),
@@ -24,25 +31,23 @@ test('a driver signs in through the keychain, and a sheet asks before losing an 
   );
   render(<App />);
   fireEvent.changeText(
-    await screen.findByLabelText('Email', PATIENT),
+    await screen.findByLabelText('Email'),
     'driver@example.com',
   );
   fireEvent.changeText(screen.getByLabelText('Password'), 'long enough');
   await act(async () =>
     fireEvent.press(screen.getByRole('button', {name: 'Sign in'})),
   );
-  await screen.findByText('$40.00', PATIENT);
+  await screen.findByText('$40.00');
   expect(await Keychain.getGenericPassword()).toMatchObject({
     password: 'token',
   });
 
   fireEvent.press(screen.getByRole('button', {name: 'Top up'}));
-  const amount = await screen.findByLabelText('Amount', PATIENT);
+  const amount = await screen.findByLabelText('Amount');
   await act(async () => fireEvent.changeText(amount, '12'));
   fireEvent.press(screen.getByRole('button', {name: 'Close'}));
-  fireEvent.press(
-    await screen.findByRole('button', {name: 'Discard'}, PATIENT),
-  );
+  fireEvent.press(await screen.findByRole('button', {name: 'Discard'}));
   expect(screen.queryByLabelText('Amount')).toBeNull();
 });
 

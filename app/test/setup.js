@@ -36,3 +36,9 @@ jest.mock('react-native-vision-camera', () => ({
   useCameraDevice: () => ({}),
   useCodeScanner: scanner => scanner,
 }));
+
+// What the sheet and the stack say about their own internals would bury real warnings.
+const LIBRARY_NOISE =
+  /Dependencies should only be used on the web|scrollable node handle|InteractionManager has been deprecated/;
+const warn = console.warn;
+console.warn = (...parts) => LIBRARY_NOISE.test(parts[0]) || warn(...parts);

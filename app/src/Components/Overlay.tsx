@@ -32,7 +32,7 @@ export default function Overlay({
   const animationType = useReducedMotion() ? 'none' : 'fade';
   const layer = (
     <View
-      accessibilityViewIsModal
+      accessibilityViewIsModal={nested}
       onAccessibilityEscape={onDismiss}
       style={[StyleSheet.absoluteFill, styles.layer]}>
       <Pressable

@@ -28,7 +28,7 @@ export default function Skeleton({
   useEffect(() => {
     opacity.set(withRepeat(withTiming(0.45, {duration: 1000}), -1, true));
   }, [opacity]);
-  const pulse = useAnimatedStyle(() => ({opacity: opacity.get()}), [opacity]);
+  const pulse = useAnimatedStyle(() => ({opacity: opacity.get()}));
   return (
     <Animated.View
       style={[{height, width, borderRadius: corner, backgroundColor}, pulse]}
