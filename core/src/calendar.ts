@@ -1,10 +1,11 @@
 import moment from 'moment';
-import {DAY_MS} from './duration';
+import {DAY_MS, MINUTE_MS} from './duration';
 
 /** A calendar day, "2027-01-06". It is the same day in every zone and sorts as text. */
 export type Day = string;
 
 const DAY_FORMAT = 'YYYY-MM-DD';
+const WIDEST_OFFSET_MINUTES = 16 * 60;
 const dayFormatters = new Map<string, Intl.DateTimeFormat>();
 
 export function isDay(text: string): boolean {
@@ -37,4 +38,20 @@ export function addMonths(day: Day, months: number): Day {
 
 export function daysBetween(from: Day, to: Day): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/**
+ * The first minute that `dayInZone` puts on this day. Asking the database
+ * instead would mix two lists of zone names and rules.
+ */
+export function startOfDay(day: Day, timeZone: string): Date {
+  const atMinute = (minute: number): Date =>
+    new Date(Date.parse(day) + minute * MINUTE_MS);
+  let [before, within] = [-WIDEST_OFFSET_MINUTES, WIDEST_OFFSET_MINUTES];
+  while (within - before > 1) {
+    const middle = Math.floor((before + within) / 2);
+    if (dayInZone(atMinute(middle), timeZone) < day) before = middle;
+    else within = middle;
+  }
+  return atMinute(within);
 }

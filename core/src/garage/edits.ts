@@ -1,0 +1,156 @@
+import {changeSchemas} from '../api/garageRecords';
+import type {ActionContext, GarageAction, Target} from './actions';
+import {draftInterval, draftReading, draftService, type Draft} from './drafts';
+import {problem, validated, type OrProblem} from './problems';
+import {timeAt} from './readingTime';
+import {
+  DEFAULT_PREFERENCES,
+  readingOf,
+  type Change,
+  type Edit,
+  type GarageRecord,
+} from './records';
+
+const NOT_FOUND = {problem: problem('not_found')};
+
+/** The record that an action changes. One that it adds has an id only if the caller chose it. */
+export function recordIdOf(action: GarageAction): string | undefined {
+  if (action.type === 'change_preferences') return DEFAULT_PREFERENCES.id;
+  return 'id' in action ? action.id : action.input.id;
+}
+
+/** A form leaves `undefined` where a request leaves nothing. */
+function given<Input extends object>(input: Input): Input {
+  const entries = Object.entries(input).filter(
+    ([, value]) => value !== undefined,
+  );
+  return Object.fromEntries(entries) as Input;
+}
+
+function draftOf(
+  action: GarageAction,
+  {old, vehicle}: Target,
+  context: ActionContext,
+): Draft<Change> {
+  if (action.type === 'change_preferences')
+    return {
+      draft: {...DEFAULT_PREFERENCES, ...old, ...given(action.input)} as Change,
+    };
+  if (action.type === 'add_vehicle') {
+    const {make, model, year, nickname = null} = action.input;
+    const created_at = context.now.toISOString();
+    return {draft: {kind: 'vehicle', make, model, year, nickname, created_at}};
+  }
+  if (!vehicle) return NOT_FOUND;
+
+  switch (action.type) {
+    case 'add_reading':
+      return draftReading(action.input, undefined, vehicle, context);
+    case 'add_interval':
+      return draftInterval(given(action.input), undefined, vehicle, context);
+    case 'add_service':
+      return draftService(given(action.input), undefined, vehicle, context);
+    case 'change_vehicle':
+      return old?.kind === 'vehicle'
+        ? {draft: {...old, ...given(action.input)}}
+        : NOT_FOUND;
+    case 'change_interval':
+      return old?.kind === 'interval'
+        ? draftInterval(given(action.input), old, vehicle, context)
+        : NOT_FOUND;
+    case 'change_service':
+      return old?.kind === 'service'
+        ? draftService(given(action.input), old, vehicle, context)
+        : NOT_FOUND;
+    case 'change_reading': {
+      if (old?.kind === 'reading')
+        return draftReading(action.input, old, vehicle, context);
+      if (old?.kind !== 'service' || !readingOf(old)) return NOT_FOUND;
+      const {odometer_mi, logged_at, logged_on, new_dial_mi, note} =
+        action.input;
+      if (new_dial_mi != null) return {problem: problem('service_reading')};
+      const done_on = logged_at
+        ? timeAt(logged_at, context).logged_on
+        : logged_on;
+      return draftService(
+        given({odometer_mi, done_on, note}),
+        old,
+        vehicle,
+        context,
+      );
+    }
+    case 'remove':
+      if (old?.kind === action.kind)
+        return {draft: {kind: 'removal', vehicle_id: vehicle.record.id}};
+      return action.kind === 'reading' && readingOf(old)
+        ? {problem: problem('service_reading')}
+        : NOT_FOUND;
+  }
+}
+
+/** An edit is later than the version that it was made from, even on a phone whose clock is slow. */
+function stampAfter(old: GarageRecord | undefined, now: Date): string {
+  const after = old ? Date.parse(old.updated_at) + 1 : 0;
+  return new Date(Math.max(now.getTime(), after)).toISOString();
+}
+
+function finish(
+  drafted: Draft<Change>,
+  identity: {id: string; vehicle_id?: string; updated_at: string},
+): OrProblem<{value: Change}> {
+  if ('problem' in drafted) return drafted;
+  const {kind = 'removal'} = drafted.draft;
+  return validated<Change>(changeSchemas[kind], {
+    ...drafted.draft,
+    ...identity,
+  });
+}
+
+/**
+ * Turns an action into the edits that carry it out. The first edit is of the record that `id` names.
+ * Adding a record that is already there needs none, so a repeated request is harmless.
+ */
+export function editsFor(
+  action: GarageAction,
+  target: Target,
+  context: ActionContext,
+): OrProblem<{id: string; edits: Edit[]}> {
+  const id = recordIdOf(action) ?? context.newId();
+  const {old} = target;
+  const parent = 'vehicle_id' in action ? {vehicle_id: action.vehicle_id} : {};
+  const isSameVehicle =
+    !old || !('vehicle_id' in old) || old.vehicle_id === parent.vehicle_id;
+  if (old && action.type === `add_${old.kind}` && isSameVehicle)
+    return {id, edits: []};
+
+  const updated_at = stampAfter(old, context.now);
+  const changes = [
+    finish(draftOf(action, target, context), {id, updated_at, ...parent}),
+  ];
+  if (action.type === 'add_vehicle') {
+    const first = draftReading(
+      action.input,
+      undefined,
+      {months: [], swaps: []},
+      context,
+    );
+    changes.push(
+      finish(first, {id: context.newId(), vehicle_id: id, updated_at}),
+    );
+  }
+
+  const isConfirmed =
+    'input' in action &&
+    'confirm_jump' in action.input &&
+    action.input.confirm_jump;
+  const edits: Edit[] = [];
+  for (const change of changes) {
+    if ('problem' in change) return change;
+    edits.push({
+      id: context.newId(),
+      change: change.value,
+      ...(isConfirmed && {confirm_jump: true}),
+    });
+  }
+  return {id, edits};
+}
