@@ -115,6 +115,7 @@ export const topUp = endpoint({
   refusals: [
     walletRefusals.no_card,
     walletRefusals.card_declined,
+    walletRefusals.card_unavailable,
     accountRefusals.email_unproved,
   ],
 });

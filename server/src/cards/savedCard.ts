@@ -1,5 +1,10 @@
 import {randomUUID} from 'node:crypto';
+import {HOUR_MS, later} from '@vms/core/duration';
+import type {Db} from '../database/tables';
 import type {Services} from '../services';
+
+/** A card page lives 15 minutes. One with no outcome long after that was abandoned. */
+const ABANDONED_AFTER_MS = HOUR_MS;
 
 export interface SavedCard {
   card_ref: string;
@@ -23,18 +28,24 @@ export async function openCardPage(
 
 /** Asks the processor what became of the driver's card pages. A browser's word is never taken for it. */
 export async function collectSavedCard(
-  {db, cards}: Services,
+  {db, clock, cards}: Services,
   userId: string,
 ): Promise<void> {
   const setups = await db
     .selectFrom('card_setups')
-    .select('id')
+    .select(['id', 'created_at'])
     .where('user_id', '=', userId)
     .orderBy('created_at')
     .execute();
-  for (const {id} of setups) {
-    const outcome = await cards.readSetup({id, userId});
-    if (outcome.status === 'pending') continue;
+  const answers = await Promise.all(
+    setups.map(async setup => ({
+      ...setup,
+      outcome: await cards.readSetup({id: setup.id, userId}),
+    })),
+  );
+  for (const {id, created_at, outcome} of answers) {
+    const isAbandoned = later(created_at, ABANDONED_AFTER_MS) < clock.now();
+    if (outcome.status === 'pending' && !isAbandoned) continue;
     await db.transaction().execute(async tx => {
       const collected = await tx
         .deleteFrom('card_setups')
@@ -53,7 +64,7 @@ export async function collectSavedCard(
 }
 
 export function savedCard(
-  {db}: Services,
+  db: Db,
   userId: string,
 ): Promise<SavedCard | undefined> {
   return db

@@ -1,4 +1,4 @@
-import type {CardOutcome} from './processor';
+import type {WalletTxnStatus} from '@vms/core/api/wallet';
 import type {TestCard} from './testCards';
 
 export interface CardChargeRow {
@@ -7,8 +7,19 @@ export interface CardChargeRow {
   kind: 'topup' | 'contribution';
   amount_cents: number;
   card_ref: string;
-  status: CardOutcome;
+  status: WalletTxnStatus;
   idempotency_key: string | null;
+  /** Why a pending charge waits for a person at the processor. */
+  review_reason: string | null;
+  /** When to ask the processor again. Null once the outcome can no longer change. */
+  ask_at: Date | null;
+  created_at: Date;
+}
+
+export interface TestCardChargeRow {
+  id: string;
+  test_card: TestCard;
+  amount_cents: number;
   created_at: Date;
 }
 
@@ -18,8 +29,14 @@ declare module '../database/tables' {
     /** Card pages that were opened and whose outcome has not been collected. */
     card_setups: {id: string; user_id: string; created_at: Date};
     card_charges: CardChargeRow;
-    test_card_pages: {id: string; test_card: TestCard | null; expires_at: Date};
-    test_card_charges: {id: string; answers_at: Date};
+    test_card_pages: {
+      id: string;
+      user_id: string;
+      test_card: TestCard | null;
+      expires_at: Date;
+    };
+    test_card_charges: TestCardChargeRow;
+    test_card_refunds: {id: string; charge_id: string; amount_cents: number};
   }
 }
 
@@ -46,19 +63,34 @@ export const cardsSchema = `
     status text not null check (status in ('pending', 'succeeded', 'failed')),
     idempotency_key text,
     created_at timestamptz not null,
+    review_reason text,
+    ask_at timestamptz,
     unique (user_id, idempotency_key)
   );
   create index on card_charges (user_id, created_at, id);
   create index on card_charges (user_id) where status = 'pending';
+  create index on card_charges (ask_at) where ask_at is not null;
 
+  -- What an outside processor would keep, so nothing here refers to our tables.
   create table test_card_pages (
     id uuid primary key,
+    user_id uuid not null,
     test_card text,
     expires_at timestamptz not null
   );
+  create index on test_card_pages (user_id);
 
   create table test_card_charges (
     id uuid primary key,
-    answers_at timestamptz not null
+    test_card text not null,
+    amount_cents bigint not null,
+    created_at timestamptz not null
   );
+
+  create table test_card_refunds (
+    id uuid primary key,
+    charge_id uuid not null references test_card_charges,
+    amount_cents bigint not null
+  );
+  create index on test_card_refunds (charge_id);
 `;

@@ -1,4 +1,3 @@
-import {accountRefusals} from '@vms/core/api/accounts';
 import {
   listWalletTxns,
   readWallet,
@@ -7,16 +6,15 @@ import {
 } from '@vms/core/api/wallet';
 import {SECOND_MS} from '@vms/core/duration';
 import {sumCents} from '@vms/core/money';
-import type {Caller} from '../accounts/sessions';
-import {pendingCharges, settlePendingCharges} from '../cards/cardCharges';
+import {collectChargeOutcomes, pendingCharges} from '../cards/cardCharges';
 import {collectSavedCard, openCardPage, savedCard} from '../cards/savedCard';
 import {processRateLimit} from '../http/rateLimit';
-import {Refusal} from '../http/refusal';
 import type {Router} from '../http/router';
 import {walletBalance} from '../ledger/wallets';
 import {within} from '../lib/within';
 import type {Services} from '../services';
 import type {Subject} from '../subject';
+import {fromProcessor, requireProvedEmail} from './guards';
 import {topUpWallet} from './topUp';
 import {walletTransactions} from './transactions';
 
@@ -31,15 +29,10 @@ function walletRoutes(router: Router, services: Services): void {
     perSeconds: 600,
   });
 
-  function requireProvedEmail(caller: Caller): void {
-    if (!isTestMoney && !caller.email_proved)
-      throw new Refusal(accountRefusals.email_unproved);
-  }
-
   router.on(readWallet, async ({caller}) => {
     const cardNews = Promise.all([
       collectSavedCard(services, caller.id),
-      settlePendingCharges(services, caller.id),
+      collectChargeOutcomes(services, caller.id),
     ]);
     await within(
       CARD_NEWS_WAIT_MS,
@@ -47,7 +40,7 @@ function walletRoutes(router: Router, services: Services): void {
         log.warn({err}, 'card news unavailable'),
       ),
     );
-    const card = await savedCard(services, caller.id);
+    const card = await savedCard(db, caller.id);
     return {
       balance_cents: await walletBalance(db, caller.id),
       pending_cents: sumCents(
@@ -65,17 +58,22 @@ function walletRoutes(router: Router, services: Services): void {
   );
 
   router.on(startCardSetup, async ({caller, request}) => {
-    requireProvedEmail(caller);
+    requireProvedEmail(services, caller);
     await cardPages.spend(caller.id);
     const serverUrl =
       settings.PUBLIC_URL ?? `${request.protocol}://${request.host}`;
-    return {setup_url: await openCardPage(services, caller.id, serverUrl)};
+    const opening = openCardPage(services, caller.id, serverUrl);
+    return {setup_url: await fromProcessor(services, opening)};
   });
 
   router.on(topUp, async ({caller, body, idempotencyKey}) => {
-    requireProvedEmail(caller);
+    requireProvedEmail(services, caller);
     await topUps.spend(caller.id);
-    return topUpWallet(services, caller.id, body.amount_cents, idempotencyKey);
+    return topUpWallet(services, {
+      userId: caller.id,
+      amountCents: body.amount_cents,
+      key: idempotencyKey,
+    });
   });
 }
 
