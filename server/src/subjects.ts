@@ -4,6 +4,8 @@ import {ledger} from './ledger';
 import {notifications} from './notifications';
 import {operator} from './operator';
 import {payments} from './payments';
+import {payouts} from './payouts';
+import {refunds} from './refunds';
 import type {Subject} from './subject';
 import {wallet} from './wallet';
 
@@ -14,6 +16,8 @@ export const subjects: Subject[] = [
   notifications,
   operator,
   payments,
+  payouts,
+  refunds,
   wallet,
 ];
 

@@ -25,3 +25,11 @@ export function textTable(
     )
     .join('\n');
 }
+
+/** One labelled fact a line. Null ones are left out. */
+export function factList(facts: Record<string, Cell>): string {
+  const [first = [], ...rest] = Object.entries(facts)
+    .filter(([, value]) => value !== null)
+    .map(([label, value]) => [label, String(value)]);
+  return textTable(first, rest, first.join('  '));
+}

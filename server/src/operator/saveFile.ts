@@ -1,0 +1,17 @@
+import {writeFile} from 'node:fs/promises';
+import {resolve} from 'node:path';
+import type {Readable} from 'node:stream';
+import {PlainError} from '../lib/plainError';
+
+/** Saves what a command made, for its owner's eyes only. Returns the full path. */
+export async function saveFile(
+  out: string,
+  content: string | Readable,
+): Promise<string> {
+  // npm runs scripts in the project's folder, and notes where it was called from.
+  const path = resolve(process.env.INIT_CWD ?? '.', out);
+  await writeFile(path, content, {mode: 0o600}).catch((error: Error) => {
+    throw new PlainError(`Cannot save the file: ${error.message}`);
+  });
+  return path;
+}
