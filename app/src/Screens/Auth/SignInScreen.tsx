@@ -10,13 +10,13 @@ import Notice from '../../Components/Notice';
 import Row from '../../Components/Row';
 import Screen from '../../Components/Screen';
 import Text from '../../Components/Text';
-import TextField from '../../Components/TextField';
 import {useForm} from '../../hooks/useForm';
 import type {ScreenProps} from '../../Navigations/routes';
 import {useAppSelector} from '../../redux/hooks';
 import {callApi} from '../../service/http';
 import {beginSession} from '../../service/session';
 import EmailField from './components/EmailField';
+import PasswordField from './components/PasswordField';
 import RoadScene from './components/RoadScene';
 
 /** Below this window height the picture would push the button off the screen. */
@@ -59,18 +59,11 @@ export default function SignInScreen({
             submitBehavior="submit"
             onSubmitEditing={() => password.current?.focus()}
           />
-          <TextField
+          <PasswordField
             ref={password}
             form={form}
             name="password"
-            label={t('auth.password')}
-            icon="lock-closed-outline"
-            secureTextEntry
             autoComplete="current-password"
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="go"
-            onSubmitEditing={form.submit}
           />
           <FormFailure form={form} />
           <Button

@@ -22,6 +22,7 @@ import {callApi} from '../../service/http';
 import type {Coordinates} from '../../service/location';
 import {beginSession} from '../../service/session';
 import EmailField from './components/EmailField';
+import PasswordField from './components/PasswordField';
 import ShopLocationRow from './components/ShopLocationRow';
 
 export default function SignUpScreen({
@@ -97,19 +98,12 @@ export default function SignUpScreen({
           submitBehavior="submit"
           onSubmitEditing={() => password.current?.focus()}
         />
-        <TextField
+        <PasswordField
           ref={password}
           form={form}
           name="password"
-          label={t('auth.password')}
           hint={t('auth.password_hint', {count: MIN_PASSWORD_LENGTH})}
-          icon="lock-closed-outline"
-          secureTextEntry
           autoComplete="new-password"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="go"
-          onSubmitEditing={form.submit}
         />
         <FormFailure form={form} />
         <Button
