@@ -22,6 +22,7 @@ export type VendorStatus = (typeof VENDOR_STATUSES)[number];
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_MINUTES = 10;
 
 export const accountRefusals = refusalKinds({
   email_taken: {
@@ -38,6 +39,9 @@ export const accountRefusals = refusalKinds({
     message: 'Confirm your email with a code before you handle money.',
   },
 });
+
+/** For a signed-in caller, to whom a 401 would mean that the sign-in has ended. */
+export const wrongProofCode = {...accountRefusals.wrong_code, status: 403};
 
 export interface Vendor {
   id: string;
@@ -102,6 +106,7 @@ export interface ProfileChange {
 const displayName = text(80);
 const businessName = text(80);
 const newPassword = Joi.string().min(MIN_PASSWORD_LENGTH).max(200);
+const emailedCode = text(20);
 const homeArea = shape<HomeArea>({
   label: text(120),
   lat: latitude,
@@ -162,13 +167,34 @@ export const signIn = endpoint({
   body: shape<SignIn>({
     email,
     password: Joi.string().max(200).optional(),
-    code: text(20).optional(),
+    code: emailedCode.optional(),
     new_password: newPassword.optional(),
   })
     .xor('password', 'code')
     .with('new_password', 'code'),
   reply: signedIn,
   refusals: [accountRefusals.wrong_credentials, accountRefusals.wrong_code],
+});
+
+export const sendSignInCode = endpoint({
+  method: 'POST',
+  path: '/auth/code',
+  access: 'public',
+  summary:
+    'Email a sign-in code; the reply is the same whether or not the address has an account',
+  body: shape<{email: string}>({email}),
+  reply: done,
+});
+
+export const proveEmail = endpoint({
+  method: 'POST',
+  path: '/me/email-proof',
+  access: 'account',
+  summary:
+    "Prove the account's address with an emailed code, keeping this sign-in",
+  body: shape<{code: string}>({code: emailedCode}),
+  reply: user,
+  refusals: [wrongProofCode],
 });
 
 export const signOut = endpoint({

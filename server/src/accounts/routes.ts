@@ -1,36 +1,56 @@
 import {
-  accountRefusals,
   changeProfile,
+  proveEmail,
   readProfile,
+  sendSignInCode,
   signIn,
   signOut,
   signUp,
 } from '@vms/core/api/accounts';
 import {DONE} from '@vms/core/api/fields';
 import {processRateLimit} from '../http/rateLimit';
-import {Refusal} from '../http/refusal';
 import type {Router} from '../http/router';
 import type {Services} from '../services';
+import {codeSender} from './emailedCodes';
+import {proveOwnEmail, signInWithCode} from './emailProof';
 import {changeUser, readUser} from './profile';
-import {endSession} from './sessions';
-import {guessLimiter, signInAs, userWithPassword} from './signIn';
+import {endSession, startSession} from './sessions';
+import {guessLimiter, signedInReply, signInWithPassword} from './signIn';
 import {createAccount} from './signUp';
 
 export function accountRoutes(router: Router, services: Services): void {
   const signUpsPerAddress = processRateLimit({tries: 3_000, perSeconds: 600});
   const limitingGuesses = guessLimiter(services);
+  const sendCode = codeSender(services);
 
   router.on(signUp, async ({body, request}) => {
     await signUpsPerAddress.spend(request.ip);
-    return signInAs(services, await createAccount(services, body));
+    const userId = await createAccount(services, body);
+    const token = await startSession(services.db, userId, services.clock.now());
+    return signedInReply(services, {userId, token});
   });
 
-  router.on(signIn, async ({body: {email, password}, request}) => {
-    const userId = await limitingGuesses(email, request.ip, () => {
-      if (password === undefined) throw new Refusal(accountRefusals.wrong_code);
-      return userWithPassword(services, email, password);
-    });
-    return signInAs(services, userId);
+  router.on(signIn, async ({body, request}) => {
+    const {email, password = '', code, new_password} = body;
+    const session = await limitingGuesses(email, request.ip, () =>
+      code === undefined
+        ? signInWithPassword(services, email, password)
+        : signInWithCode(services, email, code, new_password),
+    );
+    return signedInReply(services, session);
+  });
+
+  router.on(sendSignInCode, async ({body, request}) => {
+    await sendCode(body.email, request.ip);
+    return DONE;
+  });
+
+  router.on(proveEmail, async ({caller, body, request}) => {
+    const {email} = await readUser(services, caller.id);
+    await limitingGuesses(email, request.ip, () =>
+      proveOwnEmail(services, caller, email, body.code),
+    );
+    return readUser(services, caller.id);
   });
 
   router.on(signOut, async ({caller}) => {

@@ -6,20 +6,24 @@ import {passwordMatches} from './passwords';
 import {readUser} from './profile';
 import {startSession} from './sessions';
 
-export async function signInAs(
+export interface NewSession {
+  userId: string;
+  token: string;
+}
+
+export async function signedInReply(
   services: Services,
-  userId: string,
+  {userId, token}: NewSession,
 ): Promise<SignedIn> {
-  const token = await startSession(services.db, userId, services.clock.now());
   const user = await readUser(services, userId);
   return {token, user, status: user.vendor?.status};
 }
 
-type Attempt = (
+type Attempt = <Result>(
   email: string,
   address: string,
-  check: () => Promise<string>,
-) => Promise<string>;
+  check: () => Promise<Result>,
+) => Promise<Result>;
 
 /**
  * Limits wrong guesses. Right ones cost nothing, so a shop's shared Wi-Fi never
@@ -48,18 +52,37 @@ export function guessLimiter({pool}: Services): Attempt {
     ] as const;
     // Counted before the check, so that guesses sent all at once are counted too.
     for (const [limit, key] of limits) await limit.spend(key);
-    const userId = await check();
+    const result = await check();
     for (const [limit, key] of limits) await limit.giveBack(key);
-    return userId;
+    return result;
   };
 }
 
-export async function userWithPassword(
-  {db}: Services,
+/** Starts a session unless the password has been replaced since it was checked. */
+function sessionUnderPassword(
+  {db, clock}: Services,
+  userId: string,
+  passwordHash: string | null,
+): Promise<NewSession> {
+  return db.transaction().execute(async tx => {
+    const unchanged = await tx
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', userId)
+      .where('password_hash', '=', passwordHash)
+      .forShare()
+      .executeTakeFirst();
+    if (!unchanged) throw new Refusal(accountRefusals.wrong_credentials);
+    return {userId, token: await startSession(tx, userId, clock.now())};
+  });
+}
+
+export async function signInWithPassword(
+  services: Services,
   email: string,
   password: string,
-): Promise<string> {
-  const user = await db
+): Promise<NewSession> {
+  const user = await services.db
     .selectFrom('users')
     .select(['id', 'password_hash'])
     .where('email', '=', email)
@@ -67,5 +90,5 @@ export async function userWithPassword(
     .executeTakeFirst();
   const isMatch = await passwordMatches(user?.password_hash, password);
   if (!user || !isMatch) throw new Refusal(accountRefusals.wrong_credentials);
-  return user.id;
+  return sessionUnderPassword(services, user.id, user.password_hash);
 }

@@ -29,6 +29,13 @@ declare module '../database/tables' {
     vendors: VendorRow;
     /** `id` is the hash of the bearer token. */
     sessions: {id: string; user_id: string; expires_at: Date};
+    /** An account has one code at most: the newest. */
+    sign_in_codes: {
+      user_id: string;
+      code_hash: string;
+      tries_left: number;
+      expires_at: Date;
+    };
   }
 }
 
@@ -60,4 +67,13 @@ export const accountsSchema = `
     expires_at timestamptz not null
   );
   create index on sessions (user_id);
+`;
+
+export const signInCodesSchema = `
+  create table sign_in_codes (
+    user_id uuid primary key references users,
+    code_hash text not null,
+    tries_left integer not null,
+    expires_at timestamptz not null
+  );
 `;

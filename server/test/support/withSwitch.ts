@@ -5,12 +5,12 @@ import {useTestServer} from './server';
 import {startSwitchStandIn} from './switchStandIn';
 
 /** A server whose cards go through the stand-in switch, which is `server.cardSwitch`. */
-export function useServerWithSwitch(moreEnv = async () => ({})) {
+export function useServerWithSwitch(moreEnv = {}) {
   const clock = testClock();
   let cardSwitch;
   const server = useTestServer(async () => {
     cardSwitch = await startSwitchStandIn(clock);
-    const env = {...cardSwitch.env, ...(await moreEnv())};
+    const env = {...cardSwitch.env, ...moreEnv};
     return {clock, env, log: createLog('error')};
   });
   beforeAll(() => void Object.assign(server, {cardSwitch}));
