@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import {Command} from 'commander';
 import {reportFailure, stopOnSignal} from './lib/lifecycle';
 import {addOperatorCommands} from './operator/commandLine';

@@ -1,8 +1,12 @@
+import {existsSync} from 'node:fs';
 import {join} from 'node:path';
 import envPaths from 'env-paths';
 
-const isCheckout = import.meta.filename.endsWith('.ts');
+// Both server/src and its build, dist/server, are two folders down.
 const packageRoot = join(import.meta.dirname, '../..');
+const isCheckout =
+  existsSync(join(packageRoot, 'server/src')) &&
+  !packageRoot.includes('node_modules');
 
 export const previewDir = join(packageRoot, 'dist/preview');
 

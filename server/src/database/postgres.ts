@@ -36,6 +36,7 @@ export function connectToPostgres(url: string, log: Log): SqlPool {
     // A stalled process must not keep wallets locked.
     idle_in_transaction_session_timeout: 60_000,
     keepAlive: true,
+    pipeline: true,
     types,
   });
   pool.on('error', err => log.warn({err}, 'lost an idle database connection'));
@@ -47,9 +48,13 @@ export function connectToPostgres(url: string, log: Log): SqlPool {
       const client = await pool.connect().catch(error => {
         throw asOutage(error);
       });
+      const socket = client.connection.stream;
       let isLost = false;
       return {
         async query(text, values) {
+          // Statements started in the same tick leave in one packet.
+          socket.cork();
+          process.nextTick(() => socket.uncork());
           try {
             const result = await client.query({
               name: preparedName(text),

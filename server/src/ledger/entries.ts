@@ -1,5 +1,4 @@
-import {prepared} from '../database/prepared';
-import type {Db} from '../database/tables';
+import {prepared, type Runner} from '../database/prepared';
 
 /** `cards` and `bank` stand for the outside world. Wallets and shops have an owner. */
 export type Book = 'cards' | 'wallet' | 'shop' | 'bank';
@@ -48,7 +47,7 @@ const insertEntries = prepared<never, [rows: string, now: Date]>(
  * source records, and lock the wallets first when there is more than one.
  */
 export async function postEntries(
-  tx: Db,
+  tx: Runner,
   entries: Entry[],
   now: Date,
 ): Promise<void> {

@@ -1,7 +1,10 @@
 import type {Payment} from '@vms/core/api/payments';
 import {sqlState} from '../database/pool';
-import {prepared} from '../database/prepared';
-import type {Db} from '../database/tables';
+import {
+  pipelinedTransaction,
+  prepared,
+  type Runner,
+} from '../database/prepared';
 import {Refusal} from '../http/refusal';
 import {postEntries, type Entry} from '../ledger/entries';
 import {batched} from '../lib/batched';
@@ -17,14 +20,10 @@ import {lockTokens, saveTokens} from './lockedTokens';
 import type {PayWatchers} from './payActivity';
 import {toPayment} from './receipts';
 
-const findPaymentsByKey = prepared<
-  MadePayment,
-  [keys: (string | null)[], vendorIds: string[]]
->(
+const findPaymentsByKey = prepared<MadePayment, [keys: (string | null)[]]>(
   'find_payments_by_key',
-  `select p.id, p.driver_id, p.vendor_id, p.amount_cents, p.service_type, p.idempotency_key, p.created_at
-   from unnest($1::text[], $2::uuid[]) as wanted (key, vendor_id)
-   join payments p on p.idempotency_key = wanted.key and p.vendor_id = wanted.vendor_id`,
+  `select id, driver_id, vendor_id, amount_cents, service_type, idempotency_key, created_at
+   from payments where idempotency_key = any($1::text[])`,
 );
 
 const insertPayments = prepared<never, [rows: string, now: Date]>(
@@ -36,20 +35,21 @@ const insertPayments = prepared<never, [rows: string, now: Date]>(
 );
 
 async function openTill(
-  tx: Db,
+  tx: Runner,
   {clock}: Services,
   requests: ChargeRequest[],
 ): Promise<Till> {
-  const tokens = await lockTokens(
-    tx,
-    requests.map(request => request.tokenId),
-  );
-  // Read under the locks, so a resent charge sees the payment that its first sending made.
-  const paid = await findPaymentsByKey(
-    tx,
-    requests.map(request => request.idempotencyKey),
-    requests.map(request => request.shop.id),
-  );
+  const [tokens, paid] = await Promise.all([
+    lockTokens(
+      tx,
+      requests.map(request => request.tokenId),
+    ),
+    // Read under the locks, so a resent charge sees the payment that its first sending made.
+    findPaymentsByKey(
+      tx,
+      requests.map(request => request.idempotencyKey),
+    ),
+  ]);
   return {
     now: clock.now(),
     tokens,
@@ -65,12 +65,10 @@ async function openTill(
 }
 
 async function saveTill(
-  tx: Db,
+  tx: Runner,
   {now, changedTokens, newPayments}: Till,
 ): Promise<void> {
-  await saveTokens(tx, changedTokens);
-  if (newPayments.length === 0) return;
-  await insertPayments(tx, JSON.stringify(newPayments), now);
+  if (changedTokens.size === 0) return;
   const entries = newPayments.map((payment): Entry => ({
     kind: 'payment',
     sourceId: payment.id,
@@ -78,7 +76,11 @@ async function saveTill(
     shop: payment.vendor_id,
     amountCents: payment.amount_cents,
   }));
-  await postEntries(tx, entries, now);
+  await Promise.all([
+    saveTokens(tx, changedTokens),
+    insertPayments(tx, JSON.stringify(newPayments), now),
+    postEntries(tx, entries, now),
+  ]);
 }
 
 /** Charges that are waiting together share one transaction, and nobody is answered before it commits. */
@@ -89,10 +91,10 @@ export function chargeTaker(
   async function chargeTogether(
     requests: ChargeRequest[],
   ): Promise<(Payment | Error)[]> {
-    const {till, replies} = await services.db
-      .transaction()
-      .execute(async tx => {
-        const opened = await openTill(tx, services, requests);
+    const {till, replies} = await pipelinedTransaction(
+      services.pool,
+      tx => openTill(tx, services, requests),
+      async (tx, opened) => {
         const decided = requests.map(request => {
           const outcome = decideCharge(opened, request);
           return 'code' in outcome
@@ -104,7 +106,8 @@ export function chargeTaker(
         });
         await saveTill(tx, opened);
         return {till: opened, replies: decided};
-      });
+      },
+    );
     for (const token of till.changedTokens) watchers.wake(token.driver_id);
     return replies;
   }

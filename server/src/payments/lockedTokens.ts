@@ -1,5 +1,4 @@
-import {prepared} from '../database/prepared';
-import type {Db} from '../database/tables';
+import {prepared, type Runner} from '../database/prepared';
 import type {TokenState} from './tokenRules';
 
 export interface LockedToken extends TokenState {
@@ -28,17 +27,16 @@ const readTokens = prepared<Omit<LockedToken, 'wallet'>, [tokenIds: string[]]>(
 
 /** Locks the wallets behind these codes, then reads the codes as the last holder left them. */
 export async function lockTokens(
-  tx: Db,
+  tx: Runner,
   tokenIds: string[],
 ): Promise<Map<string, LockedToken>> {
-  const wallets = new Map(
-    (await lockWalletsOfTokens(tx, tokenIds)).map(wallet => [
-      wallet.user_id,
-      wallet,
-    ]),
-  );
+  const [walletRows, tokens] = await Promise.all([
+    lockWalletsOfTokens(tx, tokenIds),
+    readTokens(tx, tokenIds),
+  ]);
+  const wallets = new Map(walletRows.map(wallet => [wallet.user_id, wallet]));
   const locked = new Map<string, LockedToken>();
-  for (const token of await readTokens(tx, tokenIds)) {
+  for (const token of tokens) {
     const wallet = wallets.get(token.driver_id);
     if (wallet) locked.set(token.id, Object.assign(token, {wallet}));
   }
@@ -55,7 +53,7 @@ const updateTokens = prepared<never, [rows: string]>(
 );
 
 export async function saveTokens(
-  tx: Db,
+  tx: Runner,
   tokens: Iterable<LockedToken>,
 ): Promise<void> {
   const rows = Array.from(

@@ -14,13 +14,14 @@ import {chargeTaker} from './charges';
 import {awaitActivity, PayWatchers} from './payActivity';
 import {cancelToken, tokenIssuer} from './payTokens';
 import {receiptFor} from './receipts';
-import {scanToken} from './scans';
+import {scanTaker} from './scans';
 import {searchPayments, takingsOn} from './shopPayments';
 import {tokenIdOf} from './tokenRules';
 
 export function paymentRoutes(router: Router, services: Services): void {
   const watchers = new PayWatchers();
   const issueToken = tokenIssuer(services);
+  const takeScan = scanTaker(services, watchers);
   const takeCharge = chargeTaker(services, watchers);
   const codesPerDriver = processRateLimit({tries: 600, perSeconds: 60});
   const watchesPerDriver = processRateLimit({tries: 600, perSeconds: 60});
@@ -51,7 +52,7 @@ export function paymentRoutes(router: Router, services: Services): void {
   });
 
   router.on(scanPayCode, ({caller, body}) =>
-    scanToken(services, watchers, caller, body.nonce),
+    takeScan({shop: caller, tokenId: tokenIdOf(body.nonce)}),
   );
 
   router.on(
