@@ -3,11 +3,14 @@ import {cardSwitch} from './cards/switch/cardSwitch';
 import {testCards} from './cards/testCards';
 import {mailerFor, type Mailer} from './mail/mailer';
 import type {Services} from './services';
+import {openMeteo} from './weather/openMeteo';
+import type {WeatherSource} from './weather/source';
 
 /** The outside systems, as the settings choose them. */
 export interface Adapters {
   cards: CardProcessor;
   mail: Mailer;
+  weather: WeatherSource | null;
 }
 
 export function adaptersFor({
@@ -22,5 +25,6 @@ export function adaptersFor({
         ? cardSwitch({url, apiKey, profileId: settings.CARD_SWITCH_PROFILE_ID})
         : testCards(db, clock),
     mail: mailerFor(settings),
+    weather: settings.WEATHER_URL ? openMeteo(settings.WEATHER_URL) : null,
   };
 }

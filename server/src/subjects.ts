@@ -5,9 +5,12 @@ import {notifications} from './notifications';
 import {operator} from './operator';
 import {payments} from './payments';
 import {payouts} from './payouts';
+import {places} from './places';
 import {refunds} from './refunds';
+import {roadside} from './roadside';
 import type {Subject} from './subject';
 import {wallet} from './wallet';
+import {weather} from './weather';
 
 export const subjects: Subject[] = [
   accounts,
@@ -17,8 +20,11 @@ export const subjects: Subject[] = [
   operator,
   payments,
   payouts,
+  places,
   refunds,
+  roadside,
   wallet,
+  weather,
 ];
 
 export const jobs = subjects.flatMap(subject => subject.jobs ?? []);
