@@ -1,4 +1,5 @@
 import {addDays, daysBetween, type Day} from '../calendar';
+import {countLeading} from './readingLog';
 
 export interface MileagePoint {
   day: Day;
@@ -134,14 +135,8 @@ function firstReaching(
   measure: Measure,
   value: number,
 ): number {
-  let [low, high] = [0, points.length - 1];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    const point = points[middle];
-    if (point && measure(point) < value) low = middle + 1;
-    else high = middle;
-  }
-  return low;
+  const short = countLeading(points, point => measure(point) < value);
+  return Math.min(short, points.length - 1);
 }
 
 /** Where the line through the readings first reaches `value` on one axis, read off the other. */

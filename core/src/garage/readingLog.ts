@@ -5,8 +5,8 @@ import type {Reading, ReadingLog} from './records';
 const monthOf = (day: Day): string => day.slice(0, 7);
 
 /** How many items at the start of a sorted list pass the test. */
-function countLeading<Item>(
-  items: Item[],
+export function countLeading<Item>(
+  items: readonly Item[],
   passes: (item: Item) => boolean,
 ): number {
   let [low, high] = [0, items.length];

@@ -1,0 +1,110 @@
+import {Readable} from 'node:stream';
+import {setImmediate} from 'node:timers/promises';
+import {historyRefusals} from '@vms/core/api/history';
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import {Refusal} from '../../http/refusal';
+import {matchColumns} from './columns';
+import {grouped} from './words';
+
+export interface Row {
+  /** Where the row starts, as an editor counts lines. */
+  line: number;
+  cells: string[];
+}
+
+const MAX_LINES = 400_000;
+const MAX_COLUMNS = 500;
+const SEPARATORS = [',', ';', '\t', '|'];
+const SLICE_LENGTH = 32 * 1024;
+
+export function unreadable(message: string): Refusal {
+  return new Refusal(historyRefusals.unreadable_file, {message});
+}
+
+function decode(bytes: Uint8Array): string {
+  // chardet takes seconds over a whole file, so it gets the slice where ASCII ends.
+  const firstBeyondAscii = bytes.findIndex(byte => byte > 0x7f);
+  const start = Math.max(0, firstBeyondAscii - (firstBeyondAscii % 1024));
+  const encoding = chardet.detect(bytes.subarray(start, start + SLICE_LENGTH));
+  if (!encoding || !iconv.encodingExists(encoding))
+    throw unreadable('The file is not text. Save it as CSV UTF-8.');
+  return iconv.decode(bytes, encoding);
+}
+
+/** Moves spaces before a quoted field, and text after it, inside the quotes. */
+function mendQuotes(text: string, separator: string): string {
+  const field = new RegExp(
+    `(?<=^|[${separator}]) *"([^"]*(?:""[^"]*){0,999})"([^"${separator}\\n]*)(?=[${separator}]|$)`,
+    'gm',
+  );
+  return text.replace(field, '"$1$2"');
+}
+
+/** Titles and sections defeat a guess by counting, so the separator is the one that reveals a header. */
+function findSeparator(text: string): string | undefined {
+  const opening = text.slice(0, SLICE_LENGTH);
+  return SEPARATORS.find(delimiter =>
+    Papa.parse<string[]>(mendQuotes(opening, delimiter), {
+      delimiter,
+      newline: '\n',
+    }).data.some(matchColumns),
+  );
+}
+
+async function* slices(text: string): AsyncGenerator<string> {
+  for (let start = 0; start < text.length; start += SLICE_LENGTH) {
+    await setImmediate();
+    yield text.slice(start, start + SLICE_LENGTH);
+  }
+}
+
+function lineBreaksIn(cells: string[]): number {
+  let count = 0;
+  for (const cell of cells)
+    if (cell.includes('\n')) count += cell.split('\n').length - 1;
+  return count;
+}
+
+/** The rows that hold anything, with their cells trimmed. */
+export async function readRows(bytes: Uint8Array): Promise<Row[]> {
+  const text = decode(bytes).replace(/\r\n?/g, '\n');
+  const delimiter = findSeparator(text);
+  if (!delimiter) {
+    throw unreadable(
+      'No row names a date column and an odometer column. Save the sheet as CSV, with headings such as Date and Odometer.',
+    );
+  }
+
+  const source = Readable.from(slices(mendQuotes(text, delimiter)));
+  const rows: Row[] = [];
+  let line = 1;
+  return new Promise((resolve, reject) => {
+    Papa.parse<string[]>(source, {
+      delimiter,
+      newline: '\n',
+      step({data: cells, errors}, parser) {
+        const lines = 1 + lineBreaksIn(cells);
+        const problem =
+          (errors.length > 0 &&
+            lines > 1 &&
+            `Line ${line} opens a quotation mark that is not closed. Close or remove it.`) ||
+          (cells.length > MAX_COLUMNS &&
+            `Line ${line} has more than ${MAX_COLUMNS} columns.`) ||
+          (line > MAX_LINES &&
+            `The file has more than ${grouped(MAX_LINES)} lines.`);
+        if (problem) {
+          reject(unreadable(problem));
+          source.destroy();
+          return parser.abort();
+        }
+        const trimmed = cells.map(cell => cell.trim());
+        if (trimmed.some(Boolean)) rows.push({line, cells: trimmed});
+        line += lines;
+      },
+      complete: () => resolve(rows),
+      error: reject,
+    });
+  });
+}
