@@ -1,5 +1,6 @@
 import {accounts} from './accounts';
 import {cards} from './cards';
+import {garage} from './garage';
 import {ledger} from './ledger';
 import {notifications} from './notifications';
 import {operator} from './operator';
@@ -15,6 +16,7 @@ import {weather} from './weather';
 export const subjects: Subject[] = [
   accounts,
   cards,
+  garage,
   ledger,
   notifications,
   operator,

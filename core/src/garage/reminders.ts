@@ -75,11 +75,8 @@ function isFalse(basis: Basis, interval: IntervalStatus): boolean {
     : (interval.miles_left ?? Infinity) > (basis.miles_left ?? 0);
 }
 
-/** The keys that these intervals' current cycles can use. */
-export function currentEventKeys(intervals: IntervalStatus[]): string[] {
-  return intervals.flatMap(({cycle_key}) =>
-    REMINDER_KINDS.map(kind => eventKey(kind, cycle_key)),
-  );
+export function eventKeysOf(cycleKey: string): string[] {
+  return REMINDER_KINDS.map(kind => eventKey(kind, cycleKey));
 }
 
 export interface ReminderDecisions {
@@ -105,7 +102,7 @@ export function decideReminders(
     if (interval.due_reason)
       wanted.push(serviceReminder(vehicle, interval, interval.due_reason));
     else laterDays.push(interval.remind_on);
-    for (const key of currentEventKeys([interval])) {
+    for (const key of eventKeysOf(interval.cycle_key)) {
       const basis = sent(key);
       if (basis && isFalse(basis, interval)) withdraw.push(key);
     }

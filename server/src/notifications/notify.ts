@@ -1,4 +1,5 @@
 import type {Notice, NoticeLinks} from '@vms/core/api/notifications';
+import type {Basis} from '@vms/core/garage/reminders';
 import {v7 as uuidv7} from 'uuid';
 import type {Db} from '../database/tables';
 
@@ -8,6 +9,7 @@ export interface NewNotice extends Pick<
 > {
   user_id: string;
   links?: NoticeLinks;
+  basis?: Basis;
 }
 
 /** Tells a user of an event, once per `event_key`. Call it in the event's own transaction. */

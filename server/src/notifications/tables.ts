@@ -1,4 +1,5 @@
 import type {NoticeKind, NoticeLinks} from '@vms/core/api/notifications';
+import type {Basis} from '@vms/core/garage/reminders';
 import type {Generated} from 'kysely';
 
 export interface NoticeRow {
@@ -9,6 +10,8 @@ export interface NoticeRow {
   title: string;
   body: string;
   links: NoticeLinks;
+  /** For a reminder: what tells whether a later correction has made it false. */
+  basis: Basis | null;
   read: Generated<boolean>;
   created_at: Date;
 }
@@ -28,6 +31,7 @@ export const notificationsSchema = `
     title text not null,
     body text not null,
     links jsonb not null,
+    basis jsonb,
     read boolean not null default false,
     created_at timestamptz not null,
     unique (user_id, event_key)
