@@ -1,12 +1,19 @@
+import {alerts} from '../redux/alerts';
 import {connection} from '../redux/connection';
+import {garage, garageActivity} from '../redux/garage';
 import {persisted} from '../redux/persisted';
 import {session} from '../redux/session';
 import {till} from '../redux/till';
 import {topUpAttempt} from '../redux/topUpAttempt';
+import {replicaStorage} from '../service/garage/replicaStorage';
+import {bulkStorage} from '../service/storage';
 
 /** A slice's file must not import the store, which is built from this list. */
 export const slices = {
+  alerts: persisted(alerts, {omit: ['permission']}),
   connection: connection.reducer,
+  garage: persisted(garage, {storage: replicaStorage(bulkStorage)}),
+  garageActivity: garageActivity.reducer,
   session: persisted(session),
   till: persisted(till),
   topUpAttempt: persisted(topUpAttempt),

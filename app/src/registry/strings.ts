@@ -1,6 +1,8 @@
 import account from '../i18n/en/account.json';
+import alerts from '../i18n/en/alerts.json';
 import auth from '../i18n/en/auth.json';
 import common from '../i18n/en/common.json';
+import garage from '../i18n/en/garage.json';
 import pay from '../i18n/en/pay.json';
 import receipt from '../i18n/en/receipt.json';
 import scan from '../i18n/en/scan.json';
@@ -10,8 +12,10 @@ import wallet from '../i18n/en/wallet.json';
 /** One file per area. A key is the area's name, a dot, and the name in its file. */
 export const english = {
   account,
+  alerts,
   auth,
   common,
+  garage,
   pay,
   receipt,
   scan,

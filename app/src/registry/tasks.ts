@@ -1,11 +1,15 @@
 import {useFreshProfile} from '../hooks/useFreshProfile';
 import type {Audience} from '../Navigations/routes';
+import {useAlertWatch} from '../Screens/Reminders/useAlertWatch';
 import {useTillRecovery} from '../Screens/Shop/tillRecovery';
+import {useGarageWatch} from '../Screens/Vehicles/useGarageWatch';
 import {useWalletWatch} from '../Screens/Wallet/useWalletWatch';
 
 /** Hooks that run for as long as someone is signed in, whatever is on screen. */
 export const tasks: {useTask: () => void; audience: Audience}[] = [
   {useTask: useFreshProfile, audience: 'account'},
+  {useTask: useAlertWatch, audience: 'account'},
+  {useTask: useGarageWatch, audience: 'driver'},
   {useTask: useWalletWatch, audience: 'driver'},
   {useTask: useTillRecovery, audience: 'vendor'},
 ];

@@ -1,4 +1,5 @@
-import type {DeviceStorage} from './storage';
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import type {BulkStorage, DeviceStorage} from './storage';
 
 const REMEMBERED_SLOT = 'vms/slot';
 const RELOAD_HANDOVER_MS = 1500;
@@ -36,6 +37,17 @@ async function claimSlot(): Promise<string> {
 const slot = claimSlot();
 const inSlot = async (key: string): Promise<string> =>
   `vms/${await slot}/${key}`;
+
+// IndexedDB, since localStorage holds only about 5 MB.
+const database = slot.then(name => createAsyncStorage(`vms/${name}`));
+
+export const bulkStorage: BulkStorage = {
+  getAllKeys: async () => (await database).getAllKeys(),
+  getMany: async keys => (await database).getMany(keys),
+  setMany: async rows => (await database).setMany(rows),
+  removeMany: async keys => (await database).removeMany(keys),
+  clear: async () => (await database).clear(),
+};
 
 export const deviceStorage: DeviceStorage = {
   getItem: async key => localStorage.getItem(await inSlot(key)),
