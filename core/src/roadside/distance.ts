@@ -82,3 +82,15 @@ export function snapped(
     Math.round(value * cellsPerDegree) / cellsPerDegree;
   return {lat: snap(lat), lon: snap(lon)};
 }
+
+/** Metres east and north of a centre, treating the few miles between as flat. */
+export function offsetFrom(
+  centre: Position,
+  to: Position,
+): {east: number; north: number} {
+  const eastward = ((to.lon - centre.lon + 540) % 360) - 180;
+  return {
+    east: radians(eastward) * EARTH_RADIUS_M * Math.cos(radians(centre.lat)),
+    north: radians(to.lat - centre.lat) * EARTH_RADIUS_M,
+  };
+}
