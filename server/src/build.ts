@@ -6,7 +6,7 @@ import type {Clock} from './clock';
 import {checkInstallation, migrate} from './database/migrate';
 import {queryBuilderOn} from './database/open';
 import {queryPool, type SqlPool} from './database/pool';
-import {answerError} from './http/errors';
+import {answerError, routeOf} from './http/errors';
 import {registerBodyParsers} from './http/input';
 import {openApiDocument} from './http/openApi';
 import {servePreview} from './http/preview';
@@ -54,7 +54,10 @@ export async function buildServices({
 export async function buildApi(services: Services): Promise<Router> {
   const {settings, log, pool} = services;
   const http = Fastify({
-    loggerInstance: log as FastifyBaseLogger,
+    loggerInstance: log.child(
+      {},
+      {level: log.isLevelEnabled('warn') ? 'warn' : log.level},
+    ) as FastifyBaseLogger,
     childLoggerFactory: logger => logger,
     logController: new LogController({disableRequestLogging: true}),
     bodyLimit: MAX_BODY_BYTES,
@@ -70,19 +73,16 @@ export async function buildApi(services: Services): Promise<Router> {
   );
   registerBodyParsers(http);
   if (log.isLevelEnabled('debug')) {
-    http.addHook(
-      'onResponse',
-      async ({method, routeOptions}, {statusCode, elapsedTime}) => {
-        log.debug(
-          {
-            route: `${method} ${routeOptions.url}`,
-            status: statusCode,
-            elapsed_ms: elapsedTime,
-          },
-          'request',
-        );
-      },
-    );
+    http.addHook('onResponse', async (request, {statusCode, elapsedTime}) => {
+      log.debug(
+        {
+          route: routeOf(request),
+          status: statusCode,
+          elapsed_ms: elapsedTime,
+        },
+        'request',
+      );
+    });
   }
 
   const router = new Router(http, callerFinder(services));

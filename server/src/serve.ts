@@ -2,8 +2,8 @@ import type {FastifyInstance} from 'fastify';
 import {buildApi, buildServices, type Parts} from './build';
 import {systemClock} from './clock';
 import {openPool} from './database/open';
+import {drain, listen} from './http/listen';
 import {scheduleJobs} from './jobs/schedule';
-import {PlainError} from './lib/plainError';
 import {createLog} from './log';
 import {openOperatorDoor} from './operator/door';
 import type {Services} from './services';
@@ -18,35 +18,7 @@ export interface RunningServer {
 }
 
 interface Extras extends Pick<Parts, 'adapters'> {
-  addRoutes?(http: FastifyInstance, services: Services): Promise<void>;
-}
-
-const SWEEP_IDLE_EVERY_MS = 50;
-
-async function listen(
-  http: FastifyInstance,
-  {HOST: host, PORT: port}: Settings,
-): Promise<string> {
-  try {
-    return await http.listen({host, port});
-  } catch (error) {
-    const {code, message} = error as NodeJS.ErrnoException;
-    throw new PlainError(
-      code === 'EADDRINUSE'
-        ? `Port ${port} is in use. Stop what is using it, or set PORT.`
-        : `Cannot listen on ${host}:${port}: ${message}`,
-    );
-  }
-}
-
-async function drain(http: FastifyInstance): Promise<void> {
-  // A kept-alive connection that was busy when closing began would otherwise stay open.
-  const sweep = setInterval(
-    () => http.server.closeIdleConnections(),
-    SWEEP_IDLE_EVERY_MS,
-  );
-  await http.close();
-  clearInterval(sweep);
+  addRoutes?(http: FastifyInstance): Promise<void>;
 }
 
 export async function serve(
@@ -69,12 +41,18 @@ export async function serve(
       adapters,
     });
     const {http} = await buildApi(services);
-    await addRoutes?.(http, services);
+    await addRoutes?.(http);
+    if (settings.METRICS_PORT) {
+      const metrics = (await import('./http/metrics')).metricsServerFor(http);
+      closers.push(() => drain(metrics));
+      await listen(metrics, '127.0.0.1', settings.METRICS_PORT, 'METRICS_PORT');
+    }
     if (!settings.DATABASE_URL)
       closers.push(await openOperatorDoor(services, commands));
-    closers.push(await scheduleJobs(services, jobs));
     closers.push(() => drain(http));
-    return {url: await listen(http, settings), services, stop};
+    const url = await listen(http, settings.HOST, settings.PORT, 'PORT');
+    closers.push(await scheduleJobs(services, jobs));
+    return {url, services, stop};
   } catch (error) {
     await stop();
     throw error;

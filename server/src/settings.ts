@@ -8,6 +8,7 @@ export type Mode = 'test' | 'live';
 export interface Settings {
   PORT: number;
   HOST: string;
+  METRICS_PORT?: number;
   DATA_DIR: string;
   DATABASE_URL?: string;
   VMS_MODE: Mode;
@@ -38,6 +39,7 @@ const settingsSchema = Joi.object<Settings>({
   VMS_MODE: Joi.string().valid('test', 'live').default('test'),
   PORT: Joi.number().port().default(3000),
   HOST: Joi.string().hostname().default('127.0.0.1'),
+  METRICS_PORT: Joi.number().port(),
   DATA_DIR: Joi.string().default(defaultDataDir),
   DATABASE_URL: neededWhenLive(
     Joi.string().pattern(/^postgres(ql)?:\/\//, 'postgres:// address'),

@@ -3,6 +3,11 @@ import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {DatabaseUnavailable} from '../database/pool';
 import {Refusal} from './refusal';
 
+/** The route's pattern, not its URL, which can hold a place or a card page's secret. */
+export function routeOf({method, routeOptions}: FastifyRequest): string {
+  return `${method} ${routeOptions.url ?? 'unknown'}`;
+}
+
 function asRefusal(error: Error, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
 
@@ -16,8 +21,7 @@ function asRefusal(error: Error, request: FastifyRequest): Refusal {
       message: error.message,
     });
 
-  // The route's pattern, not its URL, which can hold a place or a card page's secret.
-  const route = `${request.method} ${request.routeOptions.url}`;
+  const route = routeOf(request);
   if (error instanceof DatabaseUnavailable) {
     request.log.warn({route, reason: error.message}, 'database unavailable');
     return new Refusal(commonRefusals.unavailable, {retryAfterSeconds: 1});
