@@ -30,6 +30,13 @@ export default defineConfig({
   test: {
     projects: [
       {test: {name: 'core', include: ['core/test/**/*.test.ts'], ...PATIENCE}},
+      {
+        test: {
+          name: 'install',
+          include: ['scripts/install.test.ts'],
+          testTimeout: 900_000,
+        },
+      },
       serverProject('embedded', 'postgres'),
       ...(hasPostgres ? [serverProject('postgres', 'embedded')] : []),
       {

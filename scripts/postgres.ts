@@ -18,7 +18,7 @@ export interface LocalPostgres {
 
 const DEBIAN_HOME = '/usr/lib/postgresql';
 
-/** The folder that holds initdb, on PATH or where Debian keeps it. */
+/** The folder that holds the server's programs, on PATH or where Debian keeps it. */
 export function findPostgres(): string | undefined {
   const debianFolders = existsSync(DEBIAN_HOME)
     ? readdirSync(DEBIAN_HOME)
@@ -26,7 +26,8 @@ export function findPostgres(): string | undefined {
         .map(version => join(DEBIAN_HOME, version, 'bin'))
     : [];
   return [...(process.env.PATH ?? '').split(delimiter), ...debianFolders].find(
-    folder => existsSync(join(folder, 'initdb')),
+    folder =>
+      ['initdb', 'pg_dump'].every(name => existsSync(join(folder, name))),
   );
 }
 
