@@ -2,18 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 import {apiClient, ok} from '../support/client';
 import {useTestServer} from '../support/server';
-
-// Each file here maps a route to a function that makes a record and returns
-// {owner, path, body?, headers?}: a request that only its owner may make.
-const ownedRequests = Object.assign(
-  {},
-  ...Object.values(
-    import.meta.glob(['./*.ts', '!./*.test.ts'], {
-      eager: true,
-      import: 'default',
-    }),
-  ),
-);
+import ownedRequests from './ownedRequests';
 
 const server = useTestServer();
 const routeOf = ({method, path}) => `${method} ${path}`;
