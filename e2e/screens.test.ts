@@ -1,4 +1,5 @@
 import {expect, test} from 'vitest';
+import {testClock} from '../server/test/support/clock';
 import {expectAccessible} from './support/accessibility';
 import {
   button,
@@ -12,7 +13,8 @@ import {
 } from './support/actions';
 import {usePhones} from './support/phones';
 
-const {server, openPhone} = usePhones();
+// The clock stands still, so that the slow card's top-up stays pending.
+const {server, openPhone} = usePhones({clock: testClock(new Date())});
 
 const LONG_NAME = 'Sample Driver With A Rather Long Double-Barrelled Name';
 const LONG_SHOP =

@@ -2,9 +2,15 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Keyboard, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radius} from '../constant/theme';
 import {themedStyles} from '../context/theme';
@@ -25,6 +31,8 @@ interface Props {
   visible?: boolean;
   children: ReactNode;
 }
+
+const SLIDE = {duration: 250};
 
 // The library's own background and handle announce themselves as sliders.
 function Background({style}: BottomSheetBackgroundProps): ReactElement {
@@ -49,9 +57,22 @@ export default function Sheet({
   const [asking, setAsking] = useState(false);
   const dismiss = (): void => (dirty ? setAsking(true) : onClose());
 
+  // A size change that meets the end of a slide can leave the sheet at its old place.
+  const sheet = useRef<BottomSheet>(null);
+  const windowHeight = useWindowDimensions().height;
+  const [contentHeight, setContentHeight] = useState(0);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (!Keyboard.isVisible()) sheet.current?.snapToIndex(0);
+    }, 2 * SLIDE.duration);
+    return () => clearTimeout(timer);
+  }, [windowHeight, contentHeight]);
+
   return (
     <Overlay visible={visible} label={title} onDismiss={dismiss}>
       <BottomSheet
+        ref={sheet}
+        animationConfigs={SLIDE}
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
@@ -65,6 +86,9 @@ export default function Sheet({
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <Column
             gap={16}
+            onLayout={event =>
+              setContentHeight(event.nativeEvent.layout.height)
+            }
             style={[styles.content, {paddingBottom: insets.bottom + 20}]}>
             <Row align="flex-start">
               <Column fill gap={2} style={styles.titles}>
