@@ -1,6 +1,7 @@
 import {accounts} from './accounts';
 import {cards} from './cards';
 import {garage} from './garage';
+import {history} from './history';
 import {ledger} from './ledger';
 import {notifications} from './notifications';
 import {operator} from './operator';
@@ -17,6 +18,7 @@ export const subjects: Subject[] = [
   accounts,
   cards,
   garage,
+  history,
   ledger,
   notifications,
   operator,

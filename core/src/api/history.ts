@@ -51,7 +51,8 @@ export interface LineNote {
 export interface ImportedRow {
   line: number;
   day: Day;
-  odometer_mi: number;
+  /** Only a service can lack it. */
+  odometer_mi: number | null;
   /** Null for a plain reading. */
   service_type: string | null;
   cost_cents: number | null;
@@ -109,7 +110,7 @@ export const importHistory = endpoint({
       shape<ImportedRow>({
         line: integer,
         day,
-        odometer_mi: integer,
+        odometer_mi: integer.allow(null),
         service_type: Joi.string().allow(null),
         cost_cents: integer.allow(null),
       }),

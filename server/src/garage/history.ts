@@ -11,7 +11,7 @@ import type {Db} from '../database/tables';
 import {notFound} from '../http/refusal';
 import {loadWholeVehicle} from './loadVehicle';
 import {findRecords, type Driver} from './records';
-import {GarageWriter, lockGarage} from './writer';
+import {GarageWriter} from './writer';
 
 export interface VehicleHistory {
   vehicle: VehicleRecord;
@@ -30,16 +30,6 @@ export async function readHistory(
   if (!loaded) throw notFound();
   const {record, months, services, intervals} = loaded.vehicle;
   return {vehicle: record, readings: allReadings(months), services, intervals};
-}
-
-/** The history, which nothing else can then change until the transaction ends. */
-export async function lockHistory(
-  tx: Db,
-  userId: string,
-  vehicleId: string,
-): Promise<VehicleHistory> {
-  await lockGarage(tx, userId);
-  return readHistory(tx, userId, vehicleId);
 }
 
 export type ImportedReading = Pick<Reading, 'logged_on' | 'odometer_mi'> &
@@ -62,7 +52,7 @@ export interface Imported {
 }
 
 /**
- * Adds rows that the caller has checked against `lockHistory`, in time linear in their number.
+ * Adds rows that the caller has checked against the locked history, in time linear in their number.
  * An id that is taken, or whose record was deleted, is left out of the counts.
  */
 export function addImported(

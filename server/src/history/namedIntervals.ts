@@ -2,7 +2,7 @@ import {plainWords} from './reader/words';
 
 /** Jobs that go by several names. Anything else must match an interval's own name. */
 const SAME_JOB = [
-  /^((engine|motor|synthetic|full synthetic) )?oil( (oil )?filter)?$|^(lof|lube oil filter)$/,
+  /^((engine|motor|synthetic|full synthetic) )?oil( oil filter)?$|^(lof|lube oil filter)$/,
   /^(t[iy]re rotat(ion|e|ed)|rotat(ion|e|ed)( t[iy]re)?)$/,
   /^(engine )?air filter$/,
   /^(cabin( air)?|pollen) filter$/,
@@ -19,7 +19,9 @@ const FILLER =
   /\b(and|the|new|chang(e|ed|ing)|replac(e|ed|ement|ing)|flush(ed)?|renew(ed)?|installed|fitted|done)\b/g;
 
 function jobKey(name: string): string {
-  const words = plainWords(name.replace(/\([^()]*\)/g, ''))
+  const words = plainWords(
+    name.replace(/\([^()]*\)/g, '').replace(/oil ?(and|[&+/]) ?filter/i, 'oil'),
+  )
     .replace(FILLER, '')
     .replace(/s\b/g, '')
     .replace(/ +/g, ' ')

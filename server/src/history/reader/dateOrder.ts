@@ -57,7 +57,8 @@ export function isPlainlyAmerican(
   {today, timeZone}: Calendar,
 ): boolean {
   const pointsElsewhere = ({row, dates, unit}: ParsedRow): boolean =>
-    unit === 'km' ||
+    (unit ?? row.table.hintedUnit) === 'km' ||
+    row.table.isFromAbroad ||
     /^\d+\./.test(cellOf(row, 'date')) ||
     Boolean(dates.day_first && !dates.month_first);
   return (

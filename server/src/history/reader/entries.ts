@@ -62,7 +62,10 @@ function readMiles(
   const cell = cellOf(row, 'odometer');
   if (SAYS_NOTHING.test(cell)) return {miles: null};
   if (odometer === undefined)
-    return {miles: null, lack: `The odometer ${quoted(cell)} is not a number.`};
+    return {
+      miles: null,
+      lack: `The odometer ${quoted(cell)} is not a plain number.`,
+    };
   // Trackers write 0 where nothing was entered.
   if (odometer === 0 && !isOwnExport(row)) return {miles: null};
   const miles = toMiles(odometer, settled.unitOf(parsed));

@@ -11,7 +11,7 @@ import {
   type Figure,
 } from './numbers';
 import {cellOf, type DataRow, type Sheet} from './sheet';
-import {storedText} from './words';
+import {plainWords, storedText} from './words';
 
 /** A row's values, before the file's unit, car and date order are settled. */
 export interface ParsedRow {
@@ -25,7 +25,12 @@ export interface ParsedRow {
   /** Nothing in the file says whether the cost's "1.234" has three decimals. */
   isCostGuessed: boolean;
   car: string;
+  carKey: string;
 }
+
+/** "Truck" and "truck." are one car. */
+export const carKey = (name: string): string =>
+  plainWords(name.toLowerCase()) || name;
 
 function statedUnit(
   row: DataRow,
@@ -66,20 +71,33 @@ export async function parseRows(
     readFigure(cellOf(row, 'cost')),
   );
   const fineMark = markOfFineOdometer(odometers);
-  const costMark =
-    provenMark(costs) ?? fineMark ?? markShownByGrouping(odometers);
+  const columnMark = fineMark ?? markShownByGrouping(odometers);
+  const costMark = provenMark(costs) ?? columnMark;
+
+  function distanceOf(figure: Figure): number | undefined {
+    const value = valueOf(figure, fineMark ?? markIfGrouped(figure));
+    // Beside "9.135", "8.42" may be 8,420 that a spreadsheet took for a fraction.
+    const isInDoubt =
+      figure.proves &&
+      columnMark &&
+      figure.proves !== columnMark &&
+      value > 0 &&
+      value < 1000;
+    return isInDoubt ? undefined : value;
+  }
 
   return inTurns(sheet.rows, (row, index) => {
     const [odometer, cost] = [odometers[index], costs[index]];
+    const car = storedText(cellOf(row, 'car'), MAX_CAR_NAME);
     return {
       row,
       dates: readDate(cellOf(row, 'date'), calendar),
-      odometer:
-        odometer && valueOf(odometer, fineMark ?? markIfGrouped(odometer)),
+      odometer: odometer && distanceOf(odometer),
       unit: statedUnit(row, odometer, sheet),
       costCents: cost && Math.round(valueOf(cost, costMark ?? '.', 2)),
       isCostGuessed: Boolean(cost?.isAmbiguous && !costMark),
-      car: storedText(cellOf(row, 'car'), MAX_CAR_NAME),
+      car,
+      carKey: car && carKey(car),
     };
   });
 }

@@ -1,8 +1,8 @@
 import {Readable} from 'node:stream';
 import {setImmediate} from 'node:timers/promises';
 import {historyRefusals} from '@vms/core/api/history';
-import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import {chardet} from 'jschardet';
 import Papa from 'papaparse';
 import {Refusal} from '../../http/refusal';
 import {matchColumns} from './columns';
@@ -24,13 +24,15 @@ export function unreadable(message: string): Refusal {
 }
 
 function decode(bytes: Uint8Array): string {
-  // chardet takes seconds over a whole file, so it gets the slice where ASCII ends.
-  const firstBeyondAscii = bytes.findIndex(byte => byte > 0x7f);
-  const start = Math.max(0, firstBeyondAscii - (firstBeyondAscii % 1024));
-  const encoding = chardet.detect(bytes.subarray(start, start + SLICE_LENGTH));
-  if (!encoding || !iconv.encodingExists(encoding))
+  const {encoding} = chardet.detect(bytes, {
+    maxBytes: bytes.length,
+    encodingEra: chardet.EncodingEra.MODERN_WEB,
+  });
+  // iconv-lite has no separate name for UTF-8 with a byte-order mark.
+  const name = encoding?.replace(/-sig$/i, '');
+  if (!name || !iconv.encodingExists(name))
     throw unreadable('The file is not text. Save it as CSV UTF-8.');
-  return iconv.decode(bytes, encoding);
+  return iconv.decode(bytes, name);
 }
 
 /** Moves spaces before a quoted field, and text after it, inside the quotes. */

@@ -20,7 +20,12 @@ export function serviceNameOf(row: DataRow, sheet: Sheet): string | undefined {
   const {section, columns} = row.table;
   const kindCell = cellOf(row, 'kind');
   const job = cellOf(row, 'job');
-  if (!kindCell && !job && !section) return undefined;
+  // In a list of jobs with no fuel in it, a cost is for work even if the job is left blank.
+  const isPaidWork =
+    columns.job !== undefined &&
+    columns.fuel === undefined &&
+    /[1-9]/.test(cellOf(row, 'cost'));
+  if (!kindCell && !job && !section && !isPaidWork) return undefined;
 
   const kindName = sheet.categories.get(kindCell) ?? kindCell;
   const kind = plainWords(kindName) || section;
@@ -31,9 +36,9 @@ export function serviceNameOf(row: DataRow, sheet: Sheet): string | undefined {
   const name =
     columns.job === undefined && /\p{L}/u.test(kindName) ? kindName : job;
   const isWork =
-    name !== '' &&
+    (name !== '' || isPaidWork) &&
     !NO_WORK.test(kind) &&
     !NO_WORK.test(plainWords(name)) &&
     !/[1-9]/.test(cellOf(row, 'fuel'));
-  return isWork ? readable(name) : undefined;
+  return isWork ? readable(name) || UNNAMED_SERVICE : undefined;
 }

@@ -14,7 +14,7 @@ import {
   provenOrder,
 } from './dateOrder';
 import type {Calendar} from './dates';
-import type {ParsedRow} from './parseRow';
+import {carKey, type ParsedRow} from './parseRow';
 import {unreadable} from './rows';
 import type {Sheet} from './sheet';
 import {grouped, quoted} from './words';
@@ -46,17 +46,18 @@ export function toMiles(distance: number, unit: FileUnit): number {
   );
 }
 
-const carKey = (name: string): string => name.toLowerCase();
+const isDated = ({dates}: ParsedRow): boolean =>
+  Boolean(dates.month_first ?? dates.day_first);
 
 function rowsByCar(
   rows: ParsedRow[],
 ): Map<string, {name: string; count: number}> {
   const cars = new Map<string, {name: string; count: number}>();
-  for (const {car, odometer} of rows) {
-    if (!car || !odometer) continue;
-    const seen = cars.get(carKey(car)) ?? {name: car, count: 0};
+  for (const row of rows) {
+    if (!row.car || !isDated(row)) continue;
+    const seen = cars.get(row.carKey) ?? {name: row.car, count: 0};
     seen.count += 1;
-    cars.set(carKey(car), seen);
+    cars.set(row.carKey, seen);
   }
   if (cars.size > MAX_CARS)
     throw unreadable(
@@ -109,22 +110,16 @@ export function settle(
 
   const cars = rowsByCar(allRows);
   const [onlyCar] = cars.size === 1 ? cars.values() : [];
-  const car = answers.car
-    ? cars.get(carKey(answers.car.normalize('NFC')))
-    : onlyCar;
+  const car = answers.car ? cars.get(carKey(answers.car)) : onlyCar;
   if (cars.size > 0 && !car)
     questions.push(carQuestion([...cars.values()], answers.car));
-  const rows = car
-    ? allRows.filter(row => !row.car || carKey(row.car) === carKey(car.name))
-    : allRows;
+  const key = car && carKey(car.name);
+  const rows = allRows.filter(row => !key || !row.car || row.carKey === key);
 
   const knownUnit = (row: ParsedRow): FileUnit | undefined =>
     row.unit ?? answers.unit ?? row.row.table.hintedUnit;
   const unitless = rows.findLast(
-    row =>
-      row.odometer &&
-      (row.dates.month_first ?? row.dates.day_first) &&
-      !knownUnit(row),
+    row => row.odometer && isDated(row) && !knownUnit(row),
   );
   if (unitless) questions.push(unitQuestion(unitless));
 

@@ -13,6 +13,8 @@ export interface Table {
   unit?: DistanceUnit;
   /** Suggested by the other columns, such as "mpg" or "km/l". */
   hintedUnit?: DistanceUnit;
+  /** Its headings mention litres, pounds or euros. */
+  isFromAbroad: boolean;
 }
 
 export interface DataRow extends Row {
@@ -81,6 +83,7 @@ export async function readSheet(rows: Row[]): Promise<Sheet> {
         section,
         unit: unitNamedIn(row.cells[columns.odometer ?? -1] ?? ''),
         hintedUnit: unitNamedIn(...row.cells),
+        isFromAbroad: /lit(re|er)|[£€]/i.test(row.cells.join()),
       };
       if (table.unit) tableUnits.add(table.unit);
     } else if (table) {

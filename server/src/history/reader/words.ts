@@ -1,4 +1,6 @@
 const MAX_QUOTED = 40;
+/** Text that a spreadsheet would run, or that looks like such text already guarded. */
+const FORMULA = /^'*[-=+@－＝＋＠]/;
 
 export const grouped = new Intl.NumberFormat('en-US').format;
 
@@ -25,6 +27,11 @@ export function quoted(cell: string): string {
   return `“${shortened(cell.replace(/\s+/g, ' '), MAX_QUOTED)}”`;
 }
 
+/** An apostrophe makes a spreadsheet show the text. `storedText` takes it off again. */
+export function guardFormula(text: string): string {
+  return FORMULA.test(text) ? `'${text}` : text;
+}
+
 /** A cell as it is stored: printable, and without the apostrophe that guards a formula. */
 export function storedText(cell: string, maxLength: number): string {
   const printable = cell
@@ -32,7 +39,7 @@ export function storedText(cell: string, maxLength: number): string {
     // eslint-disable-next-line no-control-regex
     .replace(/\x1b\[[\d;]{0,20}m|(?![\t\n])[\p{Cc}\p{Cs}]/gu, '')
     .replace(/\u00a0/g, ' ')
-    .trim()
-    .replace(/^'(?='*[-=+@－＝＋＠])/, '');
-  return shortened(printable, maxLength);
+    .trim();
+  const isGuarded = printable.startsWith("'") && FORMULA.test(printable);
+  return shortened(isGuarded ? printable.slice(1) : printable, maxLength);
 }
