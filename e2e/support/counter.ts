@@ -7,12 +7,12 @@ import {fitCamera, showToCamera} from './camera';
 export async function meetAtCounter(
   {server, openPhone},
   balanceCents: number,
-  {shopForm, prepareDriver, ...look} = {},
+  {shopForm, ...look} = {},
 ) {
   const driver = await server.driver({balanceCents});
   const shop = await server.shop(shopForm);
   const [driverPhone, shopPhone] = await Promise.all([
-    openPhone({as: driver, prepare: prepareDriver, ...look}),
+    openPhone({as: driver, ...look}),
     openPhone({as: shop, prepare: fitCamera, ...look}),
   ]);
   await tap(shopPhone, 'Scan');
@@ -86,7 +86,7 @@ export async function lose(
   await phone.route(url, async route => {
     keys.push(route.request().headers()['idempotency-key']);
     if (!broken) return route.continue();
-    if (what === 'reply') await route.fetch();
+    if (what === 'reply') await route.fetch().catch(() => {});
     await route.abort().catch(() => {});
   });
   return {keys, mend: () => (broken = false)};

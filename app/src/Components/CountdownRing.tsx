@@ -13,12 +13,14 @@ interface Props {
   fullMs: number;
   /** Read once: give the ring a new `key` to start it again. */
   leftMs: number;
+  onHero?: boolean;
 }
 
 export default function CountdownRing({
   label,
   fullMs,
   leftMs,
+  onHero,
 }: Props): ReactElement {
   const {colors} = useTheme();
   const [startMs] = useState(Math.min(Math.max(leftMs, 1), fullMs));
@@ -31,10 +33,13 @@ export default function CountdownRing({
         updateInterval={1}
         duration={fullMs / SECOND_MS}
         initialRemainingTime={startMs / SECOND_MS}
-        colors={colors.link as ColorFormat}
-        trailColor={colors.border as ColorFormat}>
+        colors={colors[onHero ? 'onHero' : 'link'] as ColorFormat}
+        trailColor={colors[onHero ? 'heroPanel' : 'border'] as ColorFormat}>
         {({remainingTime}) => (
-          <Text variant="label" maxFontSizeMultiplier={1.2}>
+          <Text
+            variant="label"
+            color={onHero ? 'onHero' : 'heading'}
+            maxFontSizeMultiplier={1.2}>
             {remainingTime}
           </Text>
         )}

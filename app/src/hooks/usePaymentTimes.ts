@@ -1,3 +1,4 @@
+import {phoneTimeZone} from '../lib/dates';
 import {useUser} from './useUser';
 
 interface PaymentTimes {
@@ -8,9 +9,9 @@ interface PaymentTimes {
   dateAndTime(instant: string): string;
 }
 
-const byZone = new Map<string | undefined, PaymentTimes>();
+const byZone = new Map<string, PaymentTimes>();
 
-function timesIn(timeZone: string | undefined): PaymentTimes {
+function timesIn(timeZone: string): PaymentTimes {
   const formatter = (
     parts: Intl.DateTimeFormatOptions,
   ): PaymentTimes['time'] => {
@@ -29,7 +30,7 @@ function timesIn(timeZone: string | undefined): PaymentTimes {
 /** A shop's days follow its own time zone wherever the phone is. A driver's follow the phone. */
 export function usePaymentTimes(): PaymentTimes {
   const {role, time_zone} = useUser();
-  const zone = role === 'vendor' ? time_zone : undefined;
+  const zone = role === 'vendor' ? time_zone : phoneTimeZone();
   const times = byZone.get(zone) ?? timesIn(zone);
   byZone.set(zone, times);
   return times;

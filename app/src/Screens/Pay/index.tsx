@@ -3,11 +3,9 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Card from '../../Components/Card';
-import Divider from '../../Components/Divider';
 import EmptyState from '../../Components/EmptyState';
 import Notice from '../../Components/Notice';
 import Screen from '../../Components/Screen';
-import TestMoneyLabel from '../../Components/TestMoneyLabel';
 import Text from '../../Components/Text';
 import {radius} from '../../constant/theme';
 import {useForeground} from '../../hooks/useForeground';
@@ -37,32 +35,38 @@ export default function PayScreen(): ReactElement {
           ? t('pay.offline_scanned', {shop: view.shop})
           : t('pay.offline_text');
       return (
-        <EmptyState
-          page
-          icon="cloud-offline-outline"
-          title={t('pay.offline')}
-          text={text}
-        />
+        <Card style={styles.card}>
+          <EmptyState
+            page
+            icon="cloud-offline-outline"
+            title={t('pay.offline')}
+            text={text}
+          />
+        </Card>
       );
     }
     if (view.name === 'scanned') {
       return (
-        <ScannedPanel
-          codeId={view.id}
-          shop={view.shop}
-          onCancelled={() => dismiss(view.id)}
-        />
+        <Card style={styles.card}>
+          <ScannedPanel
+            codeId={view.id}
+            shop={view.shop}
+            onCancelled={() => dismiss(view.id)}
+          />
+        </Card>
       );
     }
     if (view.name === 'waiting' && refusalOf(failure)) {
       return (
-        <EmptyState
-          page
-          icon="alert-circle-outline"
-          tone="danger"
-          title={t('pay.no_code')}
-          text={errorMessage(failure)}
-        />
+        <Card style={styles.card}>
+          <EmptyState
+            page
+            icon="alert-circle-outline"
+            tone="danger"
+            title={t('pay.no_code')}
+            text={errorMessage(failure)}
+          />
+        </Card>
       );
     }
     return <CodePanel code={view.name === 'code' ? view.code : undefined} />;
@@ -78,15 +82,12 @@ export default function PayScreen(): ReactElement {
           onNextCode={() => dismiss(view.id)}
         />
       ) : (
-        <Screen title={t('pay.title')} action={<TestMoneyLabel />}>
+        <Screen title={t('pay.title')}>
           {lapsedShop && view.name !== 'scanned' ? (
             <Notice text={t('pay.lapsed', {shop: lapsedShop})} />
           ) : null}
-          <Card style={styles.card}>
-            {panel()}
-            <Divider />
-            <PayBalance onTopUp={() => setToppingUp(true)} />
-          </Card>
+          {panel()}
+          <PayBalance onTopUp={() => setToppingUp(true)} />
           <Text variant="meta" center style={styles.footnote}>
             {t('pay.footnote')}
           </Text>
@@ -98,6 +99,6 @@ export default function PayScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: {flexGrow: 1, borderRadius: radius.sheet},
+  card: {flexGrow: 1, borderRadius: radius.hero},
   footnote: {paddingHorizontal: 16},
 });

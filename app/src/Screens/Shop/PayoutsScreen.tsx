@@ -5,8 +5,10 @@ import Card from '../../Components/Card';
 import EmptyState from '../../Components/EmptyState';
 import ListRow from '../../Components/ListRow';
 import PagedList from '../../Components/PagedList';
+import Row from '../../Components/Row';
 import Screen from '../../Components/Screen';
 import TestMoneyLabel from '../../Components/TestMoneyLabel';
+import Text from '../../Components/Text';
 import {usePaymentTimes} from '../../hooks/usePaymentTimes';
 import type {ScreenProps} from '../../Navigations/routes';
 import {usePayoutPages} from '../../service/payments';
@@ -18,12 +20,15 @@ export default function PayoutsScreen({
   const {t} = useTranslation();
   const times = usePaymentTimes();
   return (
-    <Screen
-      scroll={false}
-      title={t('shop.payouts')}
-      action={<TestMoneyLabel />}>
+    <Screen scroll={false} title={t('shop.payouts')}>
       <PagedList
         query={usePayoutPages()}
+        header={
+          <Row spread wrap gap={4}>
+            <Text variant="overline">{t('shop.to_bank')}</Text>
+            <TestMoneyLabel />
+          </Row>
+        }
         renderItem={payout => (
           <Card flush>
             <ListRow

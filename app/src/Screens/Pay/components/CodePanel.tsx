@@ -6,6 +6,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import Column from '../../../Components/Column';
 import CountdownRing from '../../../Components/CountdownRing';
+import HeroCard from '../../../Components/HeroCard';
 import Row from '../../../Components/Row';
 import Skeleton from '../../../Components/Skeleton';
 import Text from '../../../Components/Text';
@@ -18,44 +19,53 @@ export default function CodePanel({code}: {code?: ShownCode}): ReactElement {
   const {colors} = useTheme();
   const {width, height} = useWindowDimensions();
   const side = Math.round(
-    Math.max(180, Math.min(width - 88, height * 0.35, 320)),
+    Math.max(224, Math.min(width - 88, height * 0.35, 300)),
   );
   // Scanners need four blank modules round the code's 21.
   const margin = Math.round((side * 4) / 29);
 
   return (
-    <Column align="center" style={styles.panel}>
-      <Text role="heading" variant="title" center>
+    <HeroCard style={styles.card}>
+      <Text role="heading" variant="title" color="onHero" center>
         {t('pay.show')}
       </Text>
       {code ? (
         <>
           <View
-            accessible
-            role="img"
-            aria-label={t('pay.code')}
             style={[
               styles.paper,
-              {padding: margin, backgroundColor: colors.white},
+              {width: side, backgroundColor: colors.white},
             ]}>
-            <QRCode
-              value={code.nonce}
-              size={side - 2 * margin}
-              color={colors.black}
-              backgroundColor={colors.white}
-            />
+            <View
+              accessible
+              role="img"
+              aria-label={t('pay.code')}
+              style={{padding: margin}}>
+              <QRCode
+                value={code.nonce}
+                size={side - 2 * margin}
+                color={colors.black}
+                backgroundColor={colors.white}
+              />
+            </View>
+            <Text
+              testID="pay-code"
+              variant={side < 260 ? 'strong' : 'heading'}
+              color="black"
+              center
+              style={styles.typed}>
+              {inGroupsOfFour(code.nonce)}
+            </Text>
           </View>
-          <Text testID="pay-code" variant="heading" center style={styles.typed}>
-            {inGroupsOfFour(code.nonce)}
-          </Text>
           <Row gap={10}>
             <CountdownRing
+              onHero
               key={code.id}
               label={t('pay.seconds_left')}
               fullMs={PAY_CODE_LIFE_MS}
               leftMs={code.diesAt - steadyNow()}
             />
-            <Text variant="meta" style={styles.caption}>
+            <Text color="onHero" style={styles.caption}>
               {t('pay.renews')}
             </Text>
           </Row>
@@ -65,19 +75,26 @@ export default function CodePanel({code}: {code?: ShownCode}): ReactElement {
           accessible
           role="progressbar"
           aria-label={t('pay.getting_code')}
-          align="center">
-          <Skeleton width={side} height={side} corner={radius.hero} />
-          <Skeleton width={210} height={25} />
-          <Skeleton width={170} height={44} corner={22} />
+          align="center"
+          gap={GAP}>
+          <Skeleton
+            width={side}
+            height={side + 40}
+            corner={radius.hero}
+            color="heroPanel"
+          />
+          <Skeleton width={170} height={44} corner={22} color="heroPanel" />
         </Column>
       )}
-    </Column>
+    </HeroCard>
   );
 }
 
+const GAP = 18;
+
 const styles = StyleSheet.create({
-  panel: {flexGrow: 1, justifyContent: 'center', paddingVertical: 4},
+  card: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: GAP},
   paper: {borderRadius: radius.hero},
-  typed: {letterSpacing: 1.5},
+  typed: {letterSpacing: 0.8, paddingBottom: 16},
   caption: {flexShrink: 1},
 });

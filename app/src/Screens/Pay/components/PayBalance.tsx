@@ -2,9 +2,11 @@ import {formatMoney} from '@vms/core/money';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../../Components/Button';
+import Card from '../../../Components/Card';
 import Column from '../../../Components/Column';
 import Row from '../../../Components/Row';
 import Skeleton from '../../../Components/Skeleton';
+import TestMoneyLabel from '../../../Components/TestMoneyLabel';
 import Text from '../../../Components/Text';
 import {useOffline} from '../../../hooks/useOffline';
 import {useWallet} from '../../../service/wallet';
@@ -16,27 +18,34 @@ export default function PayBalance({onTopUp}: {onTopUp(): void}): ReactElement {
   const empty = wallet?.balance_cents === 0;
 
   return (
-    <Row>
-      <Column fill gap={0}>
-        <Text variant="meta">{t(empty ? 'pay.empty' : 'wallet.balance')}</Text>
-        {wallet ? (
-          <Text testID="pay-balance" variant="title">
-            {formatMoney(wallet.balance_cents)}
+    <Card>
+      <Row>
+        <Column fill gap={0}>
+          <Text variant="meta">
+            {t(empty ? 'pay.empty' : 'wallet.balance')}
           </Text>
-        ) : error ? (
-          <Text variant="strong">{t('wallet.balance_failed')}</Text>
-        ) : (
-          <Skeleton width={100} height={26} />
-        )}
-      </Column>
-      <Button
-        compact
-        kind={empty ? 'primary' : 'secondary'}
-        icon="add"
-        label={t('wallet.top_up')}
-        disabled={offline}
-        onPress={onTopUp}
-      />
-    </Row>
+          <Row wrap gap={8}>
+            {wallet ? (
+              <Text testID="pay-balance" variant="title">
+                {formatMoney(wallet.balance_cents)}
+              </Text>
+            ) : error ? (
+              <Text variant="strong">{t('wallet.balance_failed')}</Text>
+            ) : (
+              <Skeleton width={100} height={26} />
+            )}
+            <TestMoneyLabel />
+          </Row>
+        </Column>
+        <Button
+          compact
+          kind={empty ? 'primary' : 'secondary'}
+          icon="add"
+          label={t('wallet.top_up')}
+          disabled={offline}
+          onPress={onTopUp}
+        />
+      </Row>
+    </Card>
   );
 }

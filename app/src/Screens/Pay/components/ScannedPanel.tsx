@@ -1,9 +1,13 @@
 import {cancelPayToken, paymentRefusals} from '@vms/core/api/payments';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, ActivityIndicator, StyleSheet} from 'react-native';
 import Button from '../../../Components/Button';
-import ResultPage from '../../../Components/ResultPage';
+import Column from '../../../Components/Column';
+import IconDisc from '../../../Components/IconDisc';
+import Row from '../../../Components/Row';
+import Text from '../../../Components/Text';
+import {useTheme} from '../../../context/theme';
 import {errorMessage, refusalOf} from '../../../service/apiError';
 import {haptics} from '../../../service/haptics';
 import {callApi} from '../../../service/http';
@@ -21,6 +25,7 @@ export default function ScannedPanel({
   onCancelled,
 }: Props): ReactElement {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   const [cancelling, setCancelling] = useState(false);
   const title = t('pay.scanned', {shop});
 
@@ -43,11 +48,22 @@ export default function ScannedPanel({
   }
 
   return (
-    <ResultPage
-      outcome="waiting"
-      icon="storefront-outline"
-      title={title}
-      text={t('pay.scanned_text')}>
+    <>
+      <Column align="center" gap={16} style={styles.news}>
+        <IconDisc icon="storefront-outline" size={88} />
+        <Text role="heading" variant="title" center style={styles.words}>
+          {title}
+        </Text>
+        <Row gap={8}>
+          <ActivityIndicator aria-hidden color={colors.link} />
+          <Text variant="rowTitle" color="link">
+            {t('pay.waiting')}
+          </Text>
+        </Row>
+        <Text color="secondary" center style={styles.words}>
+          {t('pay.scanned_text')}
+        </Text>
+      </Column>
       <Button
         compact
         kind="secondary"
@@ -55,6 +71,11 @@ export default function ScannedPanel({
         busy={cancelling}
         onPress={cancel}
       />
-    </ResultPage>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  news: {flexGrow: 1, justifyContent: 'center'},
+  words: {alignSelf: 'stretch'},
+});

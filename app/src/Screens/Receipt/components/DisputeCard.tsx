@@ -16,7 +16,7 @@ import {useWithdrawDispute} from '../../../service/payments';
 import {toast} from '../../../service/toast';
 
 const LOOKS = {
-  open: {icon: 'hourglass-outline', tone: 'warning'},
+  open: {icon: 'hourglass-outline', tone: 'danger'},
   refunded: {icon: 'arrow-undo-outline', tone: 'success'},
   rejected: {icon: 'close', tone: 'neutral'},
   withdrawn: {icon: 'remove', tone: 'neutral'},

@@ -4,29 +4,21 @@ import type {HeldCode, Sale} from '@vms/core/counter/sale';
 import {formatMoney, MAX_CHARGE_CENTS} from '@vms/core/money';
 import {useEffect, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import Button from '../../../Components/Button';
-import Chips from '../../../Components/Chips';
+import Column from '../../../Components/Column';
 import FormFailure from '../../../Components/FormFailure';
 import MoneyField from '../../../Components/MoneyField';
 import Notice from '../../../Components/Notice';
 import Screen from '../../../Components/Screen';
 import TestMoneyLabel from '../../../Components/TestMoneyLabel';
-import TextField from '../../../Components/TextField';
 import {useForm} from '../../../hooks/useForm';
 import {useOffline} from '../../../hooks/useOffline';
 import {centsIn} from '../../../lib/readForm';
 import {confirmSale, moveSale} from '../../../service/sale';
 import EarlierPayments from './EarlierPayments';
 import HoldStatus, {useHoldEnded} from './HoldStatus';
-
-const COMMON_SERVICES = [
-  'oil',
-  'rotation',
-  'brakes',
-  'battery',
-  'alignment',
-  'tires',
-] as const;
+import ServiceField from './ServiceField';
 
 export default function ChargeForm({
   sale,
@@ -51,7 +43,6 @@ export default function ChargeForm({
   const billCents = centsIn(form.values.amount);
   const part = billCents ? nextPartOf(billCents) : undefined;
   const partsPaid = sale.paidParts.length;
-  const services = COMMON_SERVICES.map(name => t(`scan.service_${name}`));
 
   function confirmLabel(): string {
     if (!part) return t('scan.charge');
@@ -65,7 +56,6 @@ export default function ChargeForm({
   return (
     <Screen
       title={t('scan.charge')}
-      action={<TestMoneyLabel />}
       footer={
         holdEnded ? (
           <Button
@@ -88,46 +78,47 @@ export default function ChargeForm({
               label={confirmLabel()}
               busy={charging}
               disabled={offline}
-              onPress={form.submit}
+              onPress={() => {
+                // An error may be on a field that the keyboard hides.
+                Keyboard.dismiss();
+                form.submit();
+              }}
             />
           </>
         )
       }>
       <HoldStatus code={code} ended={holdEnded} />
       <EarlierPayments paidParts={sale.paidParts} recent={code.recentPayment} />
-      <MoneyField
-        large
-        autoFocus={sale.draft.amount === ''}
-        form={form}
-        name="amount"
-        label={t('scan.amount')}
-        readOnly={charging}
-      />
-      {part && part.left_cents > 0 && (
-        <Notice
-          icon="git-branch"
-          title={t('scan.limit', {limit: formatMoney(MAX_CHARGE_CENTS)})}
-          text={t('scan.split', {
-            count: part.codes - 1,
-            amount: formatMoney(part.cents),
-            left: formatMoney(part.left_cents),
-          })}
+      <Column gap={20} style={styles.fields}>
+        <View style={styles.label}>
+          <TestMoneyLabel />
+        </View>
+        <MoneyField
+          large
+          autoFocus={sale.draft.amount === ''}
+          form={form}
+          name="amount"
+          label={t('scan.amount')}
+          readOnly={charging}
         />
-      )}
-      <TextField
-        form={form}
-        name="service"
-        label={t('scan.service')}
-        placeholder={t('scan.service_placeholder')}
-        autoComplete="off"
-        readOnly={charging}
-      />
-      <Chips
-        label={t('scan.common_services')}
-        options={services.map(label => ({label, value: label}))}
-        value={form.values.service}
-        onChange={service => charging || form.setFieldValue('service', service)}
-      />
+        {part && part.left_cents > 0 && (
+          <Notice
+            icon="git-branch"
+            title={t('scan.limit', {limit: formatMoney(MAX_CHARGE_CENTS)})}
+            text={t('scan.split', {
+              count: part.codes - 1,
+              amount: formatMoney(part.cents),
+              left: formatMoney(part.left_cents),
+            })}
+          />
+        )}
+        <ServiceField form={form} readOnly={charging} />
+      </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: {marginTop: 8},
+  label: {position: 'absolute', top: 0, right: 0},
+});

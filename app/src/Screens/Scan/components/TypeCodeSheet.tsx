@@ -30,7 +30,6 @@ export default function TypeCodeSheet({
       dirty={form.dirty && !form.failure}
       onClose={onClose}>
       <TextField
-        autoFocus
         form={form}
         name="code"
         label={t('scan.code')}
