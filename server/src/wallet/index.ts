@@ -4,25 +4,21 @@ import {
   startCardSetup,
   topUp,
 } from '@vms/core/api/wallet';
-import {SECOND_MS} from '@vms/core/duration';
 import {sumCents} from '@vms/core/money';
-import {collectChargeOutcomes, pendingCharges} from '../cards/cardCharges';
-import {collectSavedCard, openCardPage, savedCard} from '../cards/savedCard';
+import {pendingCharges} from '../cards/cardCharges';
+import {openCardPage, savedCard} from '../cards/savedCard';
 import {processRateLimit} from '../http/rateLimit';
 import type {Router} from '../http/router';
 import {walletBalance} from '../ledger/wallets';
-import {within} from '../lib/within';
 import type {Services} from '../services';
 import type {Subject} from '../subject';
+import {collectCardNews} from './cardNews';
 import {fromProcessor, requireProvedEmail} from './guards';
 import {topUpWallet} from './topUp';
 import {walletTransactions} from './transactions';
 
-/** A slow card processor must not hold up the balance. */
-const CARD_NEWS_WAIT_MS = 2 * SECOND_MS;
-
 function walletRoutes(router: Router, services: Services): void {
-  const {db, settings, isTestMoney, log} = services;
+  const {db, settings, isTestMoney} = services;
   const cardPages = processRateLimit({tries: 30, perSeconds: 900});
   const topUps = processRateLimit({
     tries: isTestMoney ? 600 : 20,
@@ -30,16 +26,7 @@ function walletRoutes(router: Router, services: Services): void {
   });
 
   router.on(readWallet, async ({caller}) => {
-    const cardNews = Promise.all([
-      collectSavedCard(services, caller.id),
-      collectChargeOutcomes(services, caller.id),
-    ]);
-    await within(
-      CARD_NEWS_WAIT_MS,
-      cardNews.catch((err: unknown) =>
-        log.warn({err}, 'card news unavailable'),
-      ),
-    );
+    await collectCardNews(services, caller.id);
     const card = await savedCard(db, caller.id);
     return {
       balance_cents: await walletBalance(db, caller.id),
