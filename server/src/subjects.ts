@@ -10,6 +10,7 @@ import {payouts} from './payouts';
 import {places} from './places';
 import {refunds} from './refunds';
 import {roadside} from './roadside';
+import {savings} from './savings';
 import type {Subject} from './subject';
 import {wallet} from './wallet';
 import {weather} from './weather';
@@ -27,6 +28,7 @@ export const subjects: Subject[] = [
   places,
   refunds,
   roadside,
+  savings,
   wallet,
   weather,
 ];

@@ -24,7 +24,7 @@ function openPayout({payout_id}: NoticeLinks): void {
 
 const openInterval = openTab('Home');
 const openLogMileage = openTab('Home');
-const openPlan = openTab('Wallet');
+const openPlan = (): void => navigationRef.navigate('Plan');
 const openAssist = openTab('Help');
 
 export const noticeKinds: Record<NoticeKind, NoticeLook> = {

@@ -2,6 +2,7 @@ import type {StackEntry} from '../Navigations/routes';
 import {authScreens} from '../Screens/Auth/routes';
 import {onboardingScreens} from '../Screens/Onboarding/routes';
 import {payScreens} from '../Screens/Pay/routes';
+import {planScreens} from '../Screens/Plan/routes';
 import {receiptScreens} from '../Screens/Receipt/routes';
 import {scanScreens} from '../Screens/Scan/routes';
 import {shopScreens} from '../Screens/Shop/routes';
@@ -11,6 +12,7 @@ export const screens: StackEntry[] = [
   ...authScreens,
   ...onboardingScreens,
   ...payScreens,
+  ...planScreens,
   ...receiptScreens,
   ...scanScreens,
   ...shopScreens,

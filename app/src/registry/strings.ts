@@ -2,8 +2,10 @@ import account from '../i18n/en/account.json';
 import alerts from '../i18n/en/alerts.json';
 import auth from '../i18n/en/auth.json';
 import common from '../i18n/en/common.json';
+import emailCode from '../i18n/en/emailCode.json';
 import garage from '../i18n/en/garage.json';
 import pay from '../i18n/en/pay.json';
+import plan from '../i18n/en/plan.json';
 import receipt from '../i18n/en/receipt.json';
 import scan from '../i18n/en/scan.json';
 import shop from '../i18n/en/shop.json';
@@ -15,8 +17,10 @@ export const english = {
   alerts,
   auth,
   common,
+  emailCode,
   garage,
   pay,
+  plan,
   receipt,
   scan,
   shop,

@@ -12,6 +12,7 @@ import {useUser} from '../../hooks/useUser';
 import {refreshProfile} from '../../service/session';
 import RowGroup from '../Account/components/RowGroup';
 import TillNotices from '../Shop/components/TillNotices';
+import ProveEmailNotice from './components/ProveEmailNotice';
 
 const ASK_EVERY_MS = 4 * SECOND_MS;
 
@@ -34,6 +35,7 @@ export default function ShopPendingScreen(): ReactElement {
   return (
     <Screen onRefresh={refreshProfile}>
       <TillNotices />
+      <ProveEmailNotice />
       <ResultPage
         outcome={status === 'pending' ? 'waiting' : 'failure'}
         icon={status === 'pending' ? 'storefront-outline' : 'pause'}

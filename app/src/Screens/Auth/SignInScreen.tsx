@@ -71,6 +71,13 @@ export default function SignInScreen({
             busy={form.isSubmitting}
             onPress={form.submit}
           />
+          <Button
+            kind="link"
+            label={t('emailCode.link')}
+            onPress={() =>
+              navigation.navigate('EmailCode', {email: form.values.email})
+            }
+          />
         </Column>
         <Row wrap gap={2} style={styles.other}>
           <Text color="secondary">{t('auth.no_account')}</Text>

@@ -1,4 +1,5 @@
 import type {StackEntry} from '../../Navigations/routes';
+import EmailCodeScreen from './EmailCodeScreen';
 import ShopPendingScreen from './ShopPendingScreen';
 import SignInScreen from './SignInScreen';
 import SignUpScreen from './SignUpScreen';
@@ -7,6 +8,7 @@ declare module '../../Navigations/routes' {
   interface StackParams {
     SignIn: undefined;
     SignUp: {email: string};
+    EmailCode: {email: string};
     ShopPending: undefined;
   }
 }
@@ -14,5 +16,6 @@ declare module '../../Navigations/routes' {
 export const authScreens: StackEntry[] = [
   {name: 'SignIn', component: SignInScreen, audience: 'signedOut'},
   {name: 'SignUp', component: SignUpScreen, audience: 'signedOut'},
+  {name: 'EmailCode', component: EmailCodeScreen, audience: 'signedOut'},
   {name: 'ShopPending', component: ShopPendingScreen, audience: 'vendor'},
 ];

@@ -5,12 +5,13 @@ import ListRow from '../../Components/ListRow';
 import Notice from '../../Components/Notice';
 import Row from '../../Components/Row';
 import TestMoneyLabel from '../../Components/TestMoneyLabel';
+import ProveEmailSheet from '../Auth/components/ProveEmailSheet';
 import StepFrame, {type StepProps} from '../Onboarding/StepFrame';
 import {useCardSetup} from './useCardSetup';
 
 export default function CardStep({step}: StepProps): ReactElement {
   const {t} = useTranslation();
-  const {card, progress, opening, disabled, open} = useCardSetup();
+  const {card, progress, opening, disabled, open, proof} = useCardSetup();
   const add = {
     label: t('wallet.add_card'),
     busy: opening,
@@ -49,6 +50,7 @@ export default function CardStep({step}: StepProps): ReactElement {
       <Row>
         <TestMoneyLabel />
       </Row>
+      {proof && <ProveEmailSheet {...proof} />}
     </StepFrame>
   );
 }

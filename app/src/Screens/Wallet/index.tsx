@@ -7,6 +7,7 @@ import Screen from '../../Components/Screen';
 import SectionTitle from '../../Components/SectionTitle';
 import {useOffline} from '../../hooks/useOffline';
 import {useTxnPages, useWallet} from '../../service/wallet';
+import PlanCard from '../Plan/components/PlanCard';
 import BalancePanel from './components/BalancePanel';
 import MoneyRow from './components/MoneyRow';
 import NoMoneyYet from './components/NoMoneyYet';
@@ -36,6 +37,7 @@ export default function WalletTab(): ReactElement {
               />
             )}
             {wallet.data && <SavedCard />}
+            <PlanCard />
             <SectionTitle title={t('wallet.transactions')} />
           </>
         }

@@ -1,10 +1,11 @@
+import {accountRefusals} from '@vms/core/api/accounts';
 import {startCardSetup} from '@vms/core/api/wallet';
 import {MINUTE_MS, SECOND_MS} from '@vms/core/duration';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {useOffline} from '../../hooks/useOffline';
-import {errorMessage} from '../../service/apiError';
+import {errorMessage, refusalOf} from '../../service/apiError';
 import {callApi} from '../../service/http';
 import {toast} from '../../service/toast';
 import {useWallet} from '../../service/wallet';
@@ -20,6 +21,8 @@ interface CardSetup {
   opening: boolean;
   disabled: boolean;
   open(): void;
+  /** Props for `ProveEmailSheet`, while the server wants the address proved first. */
+  proof: {onClose(): void; onProved(): void} | undefined;
 }
 
 /** Opens the card page in the browser, and watches the wallet for the card that it saves. */
@@ -27,6 +30,7 @@ export function useCardSetup(): CardSetup {
   const {t} = useTranslation();
   const offline = useOffline();
   const [opening, setOpening] = useState(false);
+  const [needsProof, setNeedsProof] = useState(false);
   const [waiting, setWaiting] = useState<{toReplace: string | undefined}>();
   const card = useWallet(undefined, {
     pollingInterval: waiting && !offline ? POLL_MS : 0,
@@ -51,7 +55,9 @@ export function useCardSetup(): CardSetup {
       await Linking.openURL(setup_url);
       setWaiting({toReplace: card});
     } catch (error) {
-      toast.error(errorMessage(error));
+      if (refusalOf(error)?.code === accountRefusals.email_unproved.code)
+        setNeedsProof(true);
+      else toast.error(errorMessage(error));
     } finally {
       setOpening(false);
     }
@@ -60,5 +66,8 @@ export function useCardSetup(): CardSetup {
   const progress = opening
     ? t('wallet.card_opening')
     : waiting && t('wallet.card_waiting');
-  return {card, progress, opening, disabled: offline || opening, open};
+  const proof = needsProof
+    ? {onClose: () => setNeedsProof(false), onProved: open}
+    : undefined;
+  return {card, progress, opening, disabled: offline || opening, open, proof};
 }

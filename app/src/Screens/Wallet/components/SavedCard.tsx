@@ -4,20 +4,24 @@ import AddCard from '../../../Components/AddCard';
 import Button from '../../../Components/Button';
 import Card from '../../../Components/Card';
 import ListRow from '../../../Components/ListRow';
+import ProveEmailSheet from '../../Auth/components/ProveEmailSheet';
 import {useCardSetup} from '../useCardSetup';
 
 /** The saved card with a way to change it, or an invitation to add one. */
 export default function SavedCard(): ReactElement {
   const {t} = useTranslation();
-  const {card, progress, disabled, open} = useCardSetup();
+  const {card, progress, disabled, open, proof} = useCardSetup();
   if (!card)
     return (
-      <AddCard
-        label={t('wallet.add_card')}
-        hint={progress ?? t('wallet.add_card_hint')}
-        disabled={disabled}
-        onPress={open}
-      />
+      <>
+        <AddCard
+          label={t('wallet.add_card')}
+          hint={progress ?? t('wallet.add_card_hint')}
+          disabled={disabled}
+          onPress={open}
+        />
+        {proof && <ProveEmailSheet {...proof} />}
+      </>
     );
   return (
     <Card flush>

@@ -1,0 +1,67 @@
+import {useNavigation} from '@react-navigation/native';
+import type {PlanLine} from '@vms/core/api/plan';
+import {formatMoney} from '@vms/core/money';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import EmptyState from '../../../Components/EmptyState';
+import Group from '../../../Components/Group';
+import ListRow from '../../../Components/ListRow';
+import SectionTitle from '../../../Components/SectionTitle';
+import Text from '../../../Components/Text';
+import {useOffline} from '../../../hooks/useOffline';
+import {formatDay} from '../../../lib/dates';
+import LineSheet from './LineSheet';
+
+export default function PlanLines({lines}: {lines: PlanLine[]}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const offline = useOffline();
+  const [editing, setEditing] = useState<PlanLine>();
+
+  if (lines.length === 0) {
+    return (
+      <EmptyState
+        icon="construct-outline"
+        title={t('plan.no_lines_title')}
+        text={t('plan.no_lines_text')}
+        action={{
+          kind: 'secondary',
+          label: t('plan.go_to_vehicles'),
+          onPress: () =>
+            navigation.navigate('Tabs', {screen: 'Vehicles'}, {pop: true}),
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      <SectionTitle title={t('plan.lines')} />
+      <Group>
+        {lines.map(line => (
+          <ListRow
+            key={line.interval_id}
+            icon="construct-outline"
+            tone={line.saved_cents >= line.est_cost_cents ? 'success' : 'blue'}
+            title={line.service_type}
+            titleLines={2}
+            subtitle={t('plan.line_due', {
+              vehicle: line.vehicle_name,
+              day: formatDay(line.due_on),
+            })}
+            value={formatMoney(line.est_cost_cents)}
+            trailing={
+              <Text variant="caption">
+                {t('plan.line_saved', {amount: formatMoney(line.saved_cents)})}
+              </Text>
+            }
+            disabled={offline}
+            onPress={() => setEditing(line)}
+          />
+        ))}
+      </Group>
+      {editing && (
+        <LineSheet line={editing} onClose={() => setEditing(undefined)} />
+      )}
+    </>
+  );
+}

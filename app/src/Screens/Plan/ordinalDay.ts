@@ -1,0 +1,5 @@
+import moment from 'moment';
+
+/** 15 is "15th". */
+export const ordinalDay = (dayOfMonth: number): string =>
+  moment.localeData().ordinal(dayOfMonth);
