@@ -18,6 +18,11 @@ function openReceipt({payment_id}: NoticeLinks): void {
   if (payment_id) navigationRef.navigate('Receipt', {paymentId: payment_id});
 }
 
+function openAssist({assist_id}: NoticeLinks): void {
+  if (assist_id) navigationRef.navigate('Assist', {assistId: assist_id});
+  else navigationRef.navigate('NearbyRequests');
+}
+
 function openPayout({payout_id}: NoticeLinks): void {
   if (payout_id) navigationRef.navigate('Payout', {payoutId: payout_id});
 }
@@ -25,7 +30,6 @@ function openPayout({payout_id}: NoticeLinks): void {
 const openInterval = openTab('Home');
 const openLogMileage = openTab('Home');
 const openPlan = (): void => navigationRef.navigate('Plan');
-const openAssist = openTab('Help');
 
 export const noticeKinds: Record<NoticeKind, NoticeLook> = {
   service_due: {icon: 'construct-outline', tone: 'warning', open: openInterval},

@@ -1,19 +1,23 @@
 import type {StackEntry} from '../Navigations/routes';
 import {authScreens} from '../Screens/Auth/routes';
+import {helpScreens} from '../Screens/Help/routes';
 import {onboardingScreens} from '../Screens/Onboarding/routes';
 import {payScreens} from '../Screens/Pay/routes';
 import {planScreens} from '../Screens/Plan/routes';
 import {receiptScreens} from '../Screens/Receipt/routes';
 import {scanScreens} from '../Screens/Scan/routes';
 import {shopScreens} from '../Screens/Shop/routes';
+import {weatherScreens} from '../Screens/Weather/routes';
 
 export const screens: StackEntry[] = [
   // Each area lists its own screens in its routes.ts.
   ...authScreens,
+  ...helpScreens,
   ...onboardingScreens,
   ...payScreens,
   ...planScreens,
   ...receiptScreens,
   ...scanScreens,
   ...shopScreens,
+  ...weatherScreens,
 ];

@@ -4,12 +4,15 @@ import auth from '../i18n/en/auth.json';
 import common from '../i18n/en/common.json';
 import emailCode from '../i18n/en/emailCode.json';
 import garage from '../i18n/en/garage.json';
+import help from '../i18n/en/help.json';
 import pay from '../i18n/en/pay.json';
+import place from '../i18n/en/place.json';
 import plan from '../i18n/en/plan.json';
 import receipt from '../i18n/en/receipt.json';
 import scan from '../i18n/en/scan.json';
 import shop from '../i18n/en/shop.json';
 import wallet from '../i18n/en/wallet.json';
+import weather from '../i18n/en/weather.json';
 
 /** One file per area. A key is the area's name, a dot, and the name in its file. */
 export const english = {
@@ -19,10 +22,13 @@ export const english = {
   common,
   emailCode,
   garage,
+  help,
   pay,
   plan,
+  place,
   receipt,
   scan,
   shop,
   wallet,
+  weather,
 };

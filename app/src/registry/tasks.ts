@@ -1,5 +1,7 @@
 import {useFreshProfile} from '../hooks/useFreshProfile';
 import type {Audience} from '../Navigations/routes';
+import {useAssistWatch} from '../Screens/Help/useAssistWatch';
+import {useHelperDuty} from '../Screens/Help/useHelperDuty';
 import {useAlertWatch} from '../Screens/Reminders/useAlertWatch';
 import {useTillRecovery} from '../Screens/Shop/tillRecovery';
 import {useGarageWatch} from '../Screens/Vehicles/useGarageWatch';
@@ -12,4 +14,6 @@ export const tasks: {useTask: () => void; audience: Audience}[] = [
   {useTask: useGarageWatch, audience: 'driver'},
   {useTask: useWalletWatch, audience: 'driver'},
   {useTask: useTillRecovery, audience: 'vendor'},
+  {useTask: useAssistWatch, audience: 'driver'},
+  {useTask: useHelperDuty, audience: 'driver'},
 ];

@@ -78,7 +78,9 @@ export function afterStep(
   }
 }
 
+export const EXPIRY_KEY_PREFIX = 'assist_expired:';
+
 /** Shared by the server's notice and the phone's scheduled one, so that only one is raised. */
 export function expiryEventKey(assistId: string, openedAt: string): string {
-  return `assist_expired:${assistId}:${openedAt}`;
+  return `${EXPIRY_KEY_PREFIX}${assistId}:${openedAt}`;
 }
