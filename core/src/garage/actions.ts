@@ -35,6 +35,8 @@ export interface ActionContext extends Moment {
 export interface Target {
   /** The record that `recordIdOf` names, if it exists. */
   old: GarageRecord | undefined;
-  /** Its vehicle, or the one that it is added to. */
+  /** A version of it that the server refused. Changing it starts from what the driver typed then. */
+  refused?: GarageRecord;
+  /** Its vehicle, or the one that it is added to. For an odometer swap, with all its history. */
   vehicle: VehicleData | undefined;
 }

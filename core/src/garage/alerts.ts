@@ -2,7 +2,7 @@ import {startOfDay, type Day} from '../calendar';
 import {HOUR_MS, later} from '../duration';
 import {compareText} from './order';
 import {todayOf} from './readingTime';
-import type {Moment} from './records';
+import type {Moment, VehicleData, Warnings} from './records';
 import {
   decideReminders,
   upcomingReminders,
@@ -10,7 +10,7 @@ import {
   type UpcomingReminder,
 } from './reminders';
 import {listVehicles, type Replica} from './replica';
-import {summarize} from './summary';
+import {summarize, type VehicleSummary} from './summary';
 
 /** iOS keeps 64 pending notifications; the rest are left for other alerts. */
 export const MAX_SCHEDULED_ALERTS = 60;
@@ -40,6 +40,30 @@ export interface AlertPlan {
   cancel: string[];
   raise: Reminder[];
   schedule: ScheduledAlert[];
+}
+
+interface Outlook {
+  warnings: Warnings;
+  today: Day;
+  summary: VehicleSummary;
+  ahead: UpcomingReminder[];
+}
+
+// A vehicle is replaced whenever it changes, so one edit does not have every vehicle worked out again.
+const outlooks = new WeakMap<VehicleData, Outlook>();
+
+function outlookOf(
+  vehicle: VehicleData,
+  warnings: Warnings,
+  today: Day,
+): Outlook {
+  const known = outlooks.get(vehicle);
+  if (known?.warnings === warnings && known.today === today) return known;
+  const summary = summarize(vehicle, warnings, today);
+  const ahead = upcomingReminders(vehicle, summary, warnings, today);
+  const outlook = {warnings, today, summary, ahead};
+  outlooks.set(vehicle, outlook);
+  return outlook;
 }
 
 function toScheduled(
@@ -82,15 +106,17 @@ export function planAlerts(
   const upcoming: UpcomingReminder[] = [];
   const intervalIds = new Set<string>();
   for (const vehicle of listVehicles(replica)) {
-    const summary = summarize(vehicle, replica.preferences, today);
-    const view = [vehicle, summary, replica.preferences, today] as const;
+    const {summary, ahead} = outlookOf(vehicle, replica.preferences, today);
     const {send, withdraw} = decideReminders(
-      ...view,
+      vehicle,
+      summary,
+      replica.preferences,
+      today,
       key => raised.get(key)?.basis,
     );
     raise.push(...send);
     cancel.push(...withdraw);
-    upcoming.push(...upcomingReminders(...view));
+    upcoming.push(...ahead);
     for (const {id} of vehicle.intervals) intervalIds.add(id);
   }
   for (const [key, {links}] of raised)

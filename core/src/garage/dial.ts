@@ -1,5 +1,7 @@
+import {compareText} from './order';
+import {allReadings} from './readingLog';
 import {isEarlier, isNoLater} from './readingTime';
-import type {Reading, ReadingTime} from './records';
+import type {Reading, ReadingLog, ReadingTime} from './records';
 
 const offsetOf = (swap: Reading | undefined): number =>
   swap ? swap.odometer_mi - (swap.new_dial_mi ?? swap.odometer_mi) : 0;
@@ -28,14 +30,40 @@ export function trueMiles(
   return miles;
 }
 
-/** What the dial showed at a reading. A swap itself was read on the old dial. */
+/** A swap itself was read on the old dial. */
+function isPast(swap: Reading, reading: Reading): boolean {
+  if (swap.id === reading.id) return false;
+  return swap.odometer_mi === reading.odometer_mi
+    ? isNoLater(swap, reading)
+    : swap.odometer_mi < reading.odometer_mi;
+}
+
+/** What the dial showed at a reading. */
 export function dialMiles(swaps: Reading[], reading: Reading): number {
-  const passed = swaps.filter(
-    swap =>
-      swap.id !== reading.id &&
-      (swap.odometer_mi === reading.odometer_mi
-        ? isNoLater(swap, reading)
-        : swap.odometer_mi < reading.odometer_mi),
+  return (
+    reading.odometer_mi -
+    currentOffset(swaps.filter(swap => isPast(swap, reading)))
   );
-  return reading.odometer_mi - currentOffset(passed);
+}
+
+/** The readings that were taken after a swap, in the order that they were taken. */
+export function readingsPast(swap: Reading, log: ReadingLog): Reading[] {
+  return allReadings(log)
+    .filter(reading => isPast(swap, reading))
+    .sort(
+      (a, b) =>
+        a.odometer_mi - b.odometer_mi ||
+        compareText(a.logged_on, b.logged_on) ||
+        compareText(a.logged_at, b.logged_at),
+    );
+}
+
+/** How far correcting a swap moves the true mileage of the readings after it. */
+export function offsetChange(
+  old: Reading | undefined,
+  corrected: Reading | undefined,
+): number {
+  return old?.new_dial_mi == null || corrected?.new_dial_mi == null
+    ? 0
+    : offsetOf(corrected) - offsetOf(old);
 }

@@ -1,6 +1,6 @@
 import {dayInZone} from '../calendar';
 import {problem, type Problem} from './problems';
-import {allReadings} from './readingLog';
+import {allReadings, latestReading} from './readingLog';
 import {checkReading} from './readingRules';
 import {
   DEFAULT_PREFERENCES,
@@ -79,8 +79,10 @@ export function checkEdit(
   const reading = readingOf(change);
   if (!reading) return old ? null : checkRoom(change, siblings);
   if (isUnmoved(reading, readingOf(old))) return null;
-  // A phone that is travelling may be a day ahead of its account.
-  if (reading.logged_on > dayInZone(now, EARLIEST_ZONE))
-    return problem('future_date');
+  // A phone that is travelling may be a day ahead of its account, and one with a slow clock is behind its own log.
+  const isFuture =
+    reading.logged_on > dayInZone(now, EARLIEST_ZONE) &&
+    reading.logged_on > (latestReading(months)?.logged_on ?? '');
+  if (isFuture) return problem('future_date');
   return checkReading(months, reading, readingOf(old), confirm_jump);
 }

@@ -1,5 +1,6 @@
 import {changeSchemas} from '../api/garageRecords';
 import type {ActionContext, GarageAction, Target} from './actions';
+import {offsetChange, readingsPast} from './dial';
 import {draftInterval, draftReading, draftService, type Draft} from './drafts';
 import {problem, validated, type OrProblem} from './problems';
 import {timeAt} from './readingTime';
@@ -106,51 +107,87 @@ function finish(
   });
 }
 
-/**
- * Turns an action into the edits that carry it out. The first edit is of the record that `id` names.
- * Adding a record that is already there needs none, so a repeated request is harmless.
- */
-export function editsFor(
+export interface Step {
+  edit: Edit;
+  /** The record that it replaces. */
+  old: GarageRecord | undefined;
+}
+
+export interface Plan {
+  /** The record that the action is about, as it will stand. */
+  record: Change;
+  steps: Step[];
+}
+
+const stepOf = (
+  change: Change,
+  old: GarageRecord | undefined,
+  isConfirmed: boolean,
+  {newId}: ActionContext,
+): Step => ({
+  edit: {id: newId(), change, ...(isConfirmed && {confirm_jump: true})},
+  old,
+});
+
+/** Correcting a replaced odometer moves every later reading with it, in an order that keeps them rising. */
+function withLaterReadings(
+  step: Step,
+  {old, vehicle}: Target,
+  context: ActionContext,
+): OrProblem<{steps: Step[]}> {
+  const shift = offsetChange(readingOf(old), readingOf(step.edit.change));
+  if (shift === 0 || old?.kind !== 'reading' || !vehicle)
+    return {steps: [step]};
+  const services = new Map(vehicle.services.map(each => [each.id, each]));
+  const steps = [step];
+  for (const reading of readingsPast(old, vehicle.months)) {
+    const record = services.get(reading.id) ?? reading;
+    const moved = finish(
+      {draft: {...record, odometer_mi: reading.odometer_mi + shift}},
+      {id: record.id, updated_at: stampAfter(record, context.now)},
+    );
+    if ('problem' in moved) return moved;
+    steps.push(stepOf(moved.value, record, true, context));
+  }
+  return {steps: shift > 0 ? steps.reverse() : steps};
+}
+
+/** Turns an action into edits. Adding a record that is already there needs none, so a repeated request is harmless. */
+export function planAction(
   action: GarageAction,
   target: Target,
   context: ActionContext,
-): OrProblem<{id: string; edits: Edit[]}> {
-  const id = recordIdOf(action) ?? context.newId();
-  const {old} = target;
+): OrProblem<Plan> {
+  const {old, refused} = target;
   const parent = 'vehicle_id' in action ? {vehicle_id: action.vehicle_id} : {};
   const isSameVehicle =
     !old || !('vehicle_id' in old) || old.vehicle_id === parent.vehicle_id;
   if (old && action.type === `add_${old.kind}` && isSameVehicle)
-    return {id, edits: []};
+    return {record: old, steps: []};
 
+  const id = recordIdOf(action) ?? context.newId();
   const updated_at = stampAfter(old, context.now);
-  const changes = [
-    finish(draftOf(action, target, context), {id, updated_at, ...parent}),
-  ];
-  if (action.type === 'add_vehicle') {
-    const first = draftReading(
-      action.input,
-      undefined,
-      {months: [], swaps: []},
-      context,
-    );
-    changes.push(
-      finish(first, {id: context.newId(), vehicle_id: id, updated_at}),
-    );
-  }
-
+  const draft = draftOf(action, {...target, old: refused ?? old}, context);
+  const finished = finish(draft, {id, updated_at, ...parent});
+  if ('problem' in finished) return finished;
+  const record = finished.value;
   const isConfirmed =
     'input' in action &&
     'confirm_jump' in action.input &&
-    action.input.confirm_jump;
-  const edits: Edit[] = [];
-  for (const change of changes) {
-    if ('problem' in change) return change;
-    edits.push({
-      id: context.newId(),
-      change: change.value,
-      ...(isConfirmed && {confirm_jump: true}),
-    });
+    action.input.confirm_jump === true;
+  const step = stepOf(record, old, isConfirmed, context);
+
+  if (action.type !== 'add_vehicle') {
+    const all = withLaterReadings(step, target, context);
+    return 'problem' in all ? all : {record, ...all};
   }
-  return {id, edits};
+  const first = finish(
+    draftReading(action.input, undefined, {months: [], swaps: []}, context),
+    {id: context.newId(), vehicle_id: id, updated_at},
+  );
+  if ('problem' in first) return first;
+  return {
+    record,
+    steps: [step, stepOf(first.value, undefined, false, context)],
+  };
 }

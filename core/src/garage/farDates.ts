@@ -1,15 +1,17 @@
 import {daysBetween, type Day} from '../calendar';
 import type {IntervalStatus} from './due';
 import {likelyRange, type LikelyRange, type MileagePoint} from './likelyRange';
+import {allReadings} from './readingLog';
 import type {ReadingLog} from './records';
 
 const FAR_DAYS = 30;
 
 /** Build it once per log, and use it for all of the vehicle's intervals. */
 export function mileagePoints(log: ReadingLog): MileagePoint[] {
-  return log.flatMap(({readings}) =>
-    readings.map(each => ({day: each.logged_on, miles: each.odometer_mi})),
-  );
+  return allReadings(log).map(each => ({
+    day: each.logged_on,
+    miles: each.odometer_mi,
+  }));
 }
 
 /** The range to show beside a far date. It is null when the date is close, or the calendar fixes it. */

@@ -25,7 +25,8 @@ export function latestReading(log: ReadingLog): Reading | undefined {
 
 /** Oldest first. */
 export function allReadings(log: ReadingLog): Reading[] {
-  return log.flatMap(({readings}) => readings);
+  // Many times faster than flatMap.
+  return ([] as Reading[]).concat(...log.map(({readings}) => readings));
 }
 
 export function* newestFirst(log: ReadingLog): Generator<Reading> {

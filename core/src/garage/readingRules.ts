@@ -32,21 +32,26 @@ function neighboursOf(
   const {before, on, after} = readingsAround(others, reading.logged_on);
   const miles = reading.odometer_mi;
   // A corrected reading keeps its place among those made at the same instant.
-  const keepsPlaceBefore = (other: Reading): boolean =>
-    old?.logged_at === reading.logged_at &&
-    other.odometer_mi > old.odometer_mi &&
-    isNoLater(reading, other);
+  const placeOf = (other: Reading): 'earlier' | 'later' | 'unknown' => {
+    const isTied = isNoLater(other, reading) && !isEarlier(other, reading);
+    if (isTied && old?.logged_at === reading.logged_at) {
+      if (other.odometer_mi < old.odometer_mi) return 'earlier';
+      const isAbove = other.odometer_mi > old.odometer_mi;
+      return isAbove && other.timing === 'at' ? 'later' : 'unknown';
+    }
+    if (isNoLater(other, reading)) return 'earlier';
+    if (isEarlier(reading, other)) return 'later';
+    const isFarAbove = other.odometer_mi - miles >= DAY_OF_DRIVING_MI;
+    return !old && other.timing === 'at' && isFarAbove ? 'earlier' : 'unknown';
+  };
 
   let [floor, previous] = [before, before];
   let ceiling: Reading | undefined;
   for (const other of on) {
     if (other.odometer_mi <= miles) previous = other;
-    const isDayOfDrivingAbove =
-      reading.timing !== 'at' &&
-      other.timing === 'at' &&
-      other.odometer_mi - miles >= DAY_OF_DRIVING_MI;
-    if (isEarlier(reading, other) || keepsPlaceBefore(other)) ceiling ??= other;
-    else if (isNoLater(other, reading) || isDayOfDrivingAbove) floor = other;
+    const place = placeOf(other);
+    if (place === 'earlier') floor = other;
+    if (place === 'later') ceiling ??= other;
   }
   const isReached =
     after !== undefined || on.some(other => other.odometer_mi >= miles);

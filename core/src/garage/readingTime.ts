@@ -7,7 +7,7 @@ export function todayOf({now, timeZone}: Moment): Day {
 
 /** A time in the future is taken as now. */
 export function timeAt(instant: string, {now, timeZone}: Moment): ReadingTime {
-  const time = new Date(Math.min(Date.parse(instant), now.getTime()));
+  const time = Date.parse(instant) < now.getTime() ? new Date(instant) : now;
   return {
     logged_on: dayInZone(time, timeZone),
     logged_at: time.toISOString(),

@@ -1,13 +1,12 @@
 import type {ActionContext, GarageAction} from './actions';
 import {checkEdit} from './editRules';
-import {editsFor, recordIdOf} from './edits';
+import {planAction, recordIdOf, type Plan, type Step} from './edits';
 import type {OrProblem, Problem} from './problems';
 import {findReading} from './readingLog';
 import {distanceSincePrevious, type Distance} from './readingRules';
 import {
   readingOf,
   vehicleIdOf,
-  type Edit,
   type GarageRecord,
   type Moment,
   type VehicleData,
@@ -40,44 +39,34 @@ function vehicleOf(
   return id ? findVehicle(replica, id) : undefined;
 }
 
-/** Changing a refused record starts from what the driver typed, not from what the server kept. */
 function refusedVersion(
   {corrections}: Replica,
   action: GarageAction,
-  kept: GarageRecord | undefined,
 ): GarageRecord | undefined {
   if (action.type === 'remove' || !('id' in action)) return undefined;
   const change = corrections.find(each => each.change.id === action.id)?.change;
-  if (!change || change.kind === 'removal') return undefined;
-  return kept && kept.updated_at > change.updated_at
-    ? {...change, updated_at: kept.updated_at}
-    : change;
+  return change?.kind === 'removal' ? undefined : change;
 }
 
 function plan(
   replica: Replica,
   action: GarageAction,
   context: ActionContext,
-): OrProblem<{id: string; edits: Edit[]; kept: GarageRecord | undefined}> {
+): OrProblem<Plan> {
   const id = recordIdOf(action);
-  const kept = id === undefined ? undefined : findRecord(replica, id);
-  const old = refusedVersion(replica, action, kept) ?? kept;
+  const old = id === undefined ? undefined : findRecord(replica, id);
+  const refused = refusedVersion(replica, action);
+  const known = old ?? refused;
   const vehicleId =
-    'vehicle_id' in action ? action.vehicle_id : old && vehicleIdOf(old);
-  const planned = editsFor(
+    'vehicle_id' in action ? action.vehicle_id : known && vehicleIdOf(known);
+  return planAction(
     action,
-    {old, vehicle: vehicleOf(replica, vehicleId)},
+    {old, refused, vehicle: vehicleOf(replica, vehicleId)},
     context,
   );
-  return 'problem' in planned ? planned : {...planned, kept};
 }
 
-function check(
-  replica: Replica,
-  edit: Edit,
-  old: GarageRecord | undefined,
-  now: Date,
-): Problem | null {
+function check(replica: Replica, {edit, old}: Step, now: Date): Problem | null {
   const vehicle = vehicleOf(replica, vehicleIdOf(edit.change));
   const siblings =
     edit.change.kind === 'vehicle' ? listVehicles(replica) : vehicle?.intervals;
@@ -111,15 +100,15 @@ export function act(
   if ('problem' in planned) return planned;
 
   let next = replica;
-  for (const edit of planned.edits) {
-    const {change} = edit;
-    const old = change.id === planned.id ? planned.kept : undefined;
-    const problem = check(next, edit, old, context.now);
+  for (const step of planned.steps) {
+    const problem = check(next, step, context.now);
     if (problem) return {problem};
-    next = {...withChanges(next, [change], !old), queue: [...next.queue, edit]};
-    if (change.kind !== 'vehicle') next = discardCorrection(next, change.id);
+    next = withChanges(next, [step.edit.change], !step.old);
   }
-  return {replica: next, id: planned.id};
+  const {id, kind} = planned.record;
+  if (kind !== 'vehicle') next = discardCorrection(next, id);
+  const queue = next.queue.concat(planned.steps.map(({edit}) => edit));
+  return {replica: {...next, queue}, id};
 }
 
 export interface ReadingPreview {
@@ -140,14 +129,19 @@ export function previewReading(
   const planned = plan(replica, action, {...moment, newId});
   if ('problem' in planned)
     return {...planned, odometer_mi: null, distance: null};
-  const [edit] = planned.edits;
-  const reading = readingOf(edit?.change);
-  if (!edit || !reading)
-    return {problem: null, odometer_mi: null, distance: null};
+  const [step, ...more] = planned.steps;
+  const reading = readingOf(planned.record);
+  // A corrected swap takes several steps, which only saving can check.
+  if (!step || !reading || more.length > 0)
+    return {
+      problem: null,
+      odometer_mi: reading?.odometer_mi ?? null,
+      distance: null,
+    };
   const months = findVehicle(replica, reading.vehicle_id)?.months ?? [];
   return {
-    problem: check(replica, edit, planned.kept, moment.now),
+    problem: check(replica, step, moment.now),
     odometer_mi: reading.odometer_mi,
-    distance: distanceSincePrevious(months, reading, readingOf(planned.kept)),
+    distance: distanceSincePrevious(months, reading, readingOf(step.old)),
   };
 }

@@ -1,12 +1,17 @@
 import type {GarageAction} from '@vms/core/garage/actions';
-import {editsFor, recordIdOf} from '@vms/core/garage/edits';
+import {planAction, recordIdOf} from '@vms/core/garage/edits';
 import {problemKinds, type Problem} from '@vms/core/garage/problems';
 import {todayOf} from '@vms/core/garage/readingTime';
-import {vehicleIdOf, type Change, type Reading} from '@vms/core/garage/records';
+import {
+  readingOf,
+  vehicleIdOf,
+  type Change,
+  type Reading,
+} from '@vms/core/garage/records';
 import {v7 as uuidv7} from 'uuid';
 import type {Db} from '../database/tables';
 import {notFound, Refusal} from '../http/refusal';
-import {loadVehicle} from './loadVehicle';
+import {loadVehicle, loadWholeVehicle} from './loadVehicle';
 import {findRecord, type Driver} from './records';
 import {GarageWriter} from './writer';
 
@@ -34,23 +39,19 @@ export function performAction(
     if (old?.kind === 'removal') throw notFound();
     const vehicleId =
       'vehicle_id' in action ? action.vehicle_id : old && vehicleIdOf(old);
+    const isSwap = readingOf(old)?.new_dial_mi != null;
+    const load = isSwap ? loadWholeVehicle : loadVehicle;
     const loaded = vehicleId
-      ? await loadVehicle(tx, driver.id, vehicleId, todayOf(writer.moment))
+      ? await load(tx, driver.id, vehicleId, todayOf(writer.moment))
       : undefined;
 
     const context = {...writer.moment, newId: () => uuidv7()};
-    const planned = editsFor(action, {old, vehicle: loaded?.vehicle}, context);
-    if ('problem' in planned) throw refusalFor(planned.problem);
-    for (const edit of planned.edits) {
-      const problem = await writer.save(
-        edit,
-        edit.change.id === old?.id ? old : undefined,
-      );
+    const plan = planAction(action, {old, vehicle: loaded?.vehicle}, context);
+    if ('problem' in plan) throw refusalFor(plan.problem);
+    for (const step of plan.steps) {
+      const problem = await writer.save(step.edit, step.old);
       if (problem) throw refusalFor(problem);
     }
-
-    const record = planned.edits[0]?.change ?? old;
-    if (!record) throw notFound();
-    return {record, swaps: loaded?.vehicle.swaps ?? []};
+    return {record: plan.record, swaps: loaded?.vehicle.swaps ?? []};
   });
 }
