@@ -1,3 +1,5 @@
+import {absorb, hasMoreToSync, syncRequest} from '@vms/core/garage/replicaSync';
+import {testPhone} from '../../../core/test/garage/phone';
 import {ok} from '../support/client';
 
 export const CAR = {make: 'Sample', model: 'Sedan', year: 2020};
@@ -40,4 +42,34 @@ export async function addCar(
       return items.filter(notice => notice.kind === kind);
     },
   };
+}
+
+/** The error code of a reply, or nothing if it succeeded. */
+export async function refusalOf(reply) {
+  return (await reply).body.error;
+}
+
+/** A phone signed in as this driver. `skewMs` is how fast its clock is. */
+export function syncingPhone(server, driver, {skewMs = 0} = {}) {
+  const clock = {now: () => new Date(server.clock.now().getTime() + skewMs)};
+  const phone = Object.assign(testPhone(clock, driver.user.time_zone), {
+    /** Sends a request, and returns a function that takes in its reply. */
+    async send(request = syncRequest(phone.replica)) {
+      const reply = await ok(driver.post('/sync', request));
+      return () => {
+        phone.replica = absorb(phone.replica, request, reply);
+        phone.open();
+        return reply;
+      };
+    },
+    setSkew(ms: number) {
+      skewMs = ms;
+      phone.open();
+    },
+    async sync() {
+      do (await phone.send())();
+      while (hasMoreToSync(phone.replica));
+    },
+  });
+  return phone;
 }
