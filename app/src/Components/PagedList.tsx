@@ -8,7 +8,7 @@ import ErrorState from './ErrorState';
 import Loaded, {type QueryResult} from './Loaded';
 import SkeletonRows from './SkeletonRows';
 
-interface PagedResult<Item> extends QueryResult<{pages: Page<Item>[]}> {
+export interface PagedResult<Item> extends QueryResult<{pages: Page<Item>[]}> {
   hasNextPage: boolean;
   fetchNextPage(): unknown;
 }

@@ -27,8 +27,22 @@ function openPayout({payout_id}: NoticeLinks): void {
   if (payout_id) navigationRef.navigate('Payout', {payoutId: payout_id});
 }
 
-const openInterval = openTab('Home');
-const openLogMileage = openTab('Home');
+function openInterval({vehicle_id, interval_id}: NoticeLinks): void {
+  if (vehicle_id && interval_id)
+    navigationRef.navigate('Interval', {
+      vehicleId: vehicle_id,
+      intervalId: interval_id,
+    });
+}
+
+function openLogMileage({vehicle_id}: NoticeLinks): void {
+  if (vehicle_id)
+    navigationRef.navigate('Vehicle', {
+      vehicleId: vehicle_id,
+      logMileage: true,
+    });
+}
+
 const openPlan = (): void => navigationRef.navigate('Plan');
 
 export const noticeKinds: Record<NoticeKind, NoticeLook> = {

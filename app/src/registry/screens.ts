@@ -5,8 +5,10 @@ import {onboardingScreens} from '../Screens/Onboarding/routes';
 import {payScreens} from '../Screens/Pay/routes';
 import {planScreens} from '../Screens/Plan/routes';
 import {receiptScreens} from '../Screens/Receipt/routes';
+import {reminderScreens} from '../Screens/Reminders/routes';
 import {scanScreens} from '../Screens/Scan/routes';
 import {shopScreens} from '../Screens/Shop/routes';
+import {vehicleScreens} from '../Screens/Vehicles/routes';
 import {weatherScreens} from '../Screens/Weather/routes';
 
 export const screens: StackEntry[] = [
@@ -17,7 +19,9 @@ export const screens: StackEntry[] = [
   ...payScreens,
   ...planScreens,
   ...receiptScreens,
+  ...reminderScreens,
   ...scanScreens,
   ...shopScreens,
+  ...vehicleScreens,
   ...weatherScreens,
 ];

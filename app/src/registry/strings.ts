@@ -5,11 +5,14 @@ import common from '../i18n/en/common.json';
 import emailCode from '../i18n/en/emailCode.json';
 import garage from '../i18n/en/garage.json';
 import help from '../i18n/en/help.json';
+import intervals from '../i18n/en/intervals.json';
+import mileage from '../i18n/en/mileage.json';
 import pay from '../i18n/en/pay.json';
 import place from '../i18n/en/place.json';
 import plan from '../i18n/en/plan.json';
 import receipt from '../i18n/en/receipt.json';
 import scan from '../i18n/en/scan.json';
+import services from '../i18n/en/services.json';
 import shop from '../i18n/en/shop.json';
 import wallet from '../i18n/en/wallet.json';
 import weather from '../i18n/en/weather.json';
@@ -23,11 +26,14 @@ export const english = {
   emailCode,
   garage,
   help,
+  intervals,
+  mileage,
   pay,
   plan,
   place,
   receipt,
   scan,
+  services,
   shop,
   wallet,
   weather,

@@ -70,8 +70,13 @@ export function checkNotices(): void {
   fetchNotices().catch(() => {});
 }
 
-/** Takes effect at once, and reaches the server when it can. */
-export function markRead(eventKeys: string[]): void {
+/**
+ * Takes effect at once, and the next fetch tells the server about those on the first page.
+ * `listed` also tells it now about older ones: some by id, or all.
+ */
+export function markRead(eventKeys: string[], listed?: {ids?: string[]}): void {
   store.dispatch(noticesRead(eventKeys));
-  checkNotices();
+  if (listed)
+    callApi(markNoticesRead, {body: listed}).then(checkNotices, () => {});
+  else checkNotices();
 }

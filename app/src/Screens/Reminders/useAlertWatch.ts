@@ -9,8 +9,8 @@ import {checkNotices, markRead} from '../../service/notices';
 import {push} from '../../service/push/push';
 import type {AlertTopic} from '../../service/push/PushService';
 
-export function openAlert(topic: AlertTopic): void {
-  markRead([topic.event_key]);
+export function openAlert(topic: AlertTopic, noticeId?: string): void {
+  markRead([topic.event_key], noticeId ? {ids: [noticeId]} : undefined);
   // A newer server may send a kind that this version does not know.
   noticeKinds[topic.kind]?.open(topic);
 }

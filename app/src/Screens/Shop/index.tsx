@@ -10,6 +10,7 @@ import IconButton from '../../Components/IconButton';
 import Loaded from '../../Components/Loaded';
 import Screen from '../../Components/Screen';
 import SectionTitle from '../../Components/SectionTitle';
+import {useNoticePolling} from '../../hooks/useNoticePolling';
 import {usePollWhileSeen} from '../../hooks/usePollWhileSeen';
 import {useUser} from '../../hooks/useUser';
 import {useAppSelector} from '../../redux/hooks';
@@ -18,6 +19,7 @@ import {
   useShopBalance,
   useTakings,
 } from '../../service/payments';
+import Bell from '../Reminders/components/Bell';
 import PaymentRow from './components/PaymentRow';
 import PayoutStanding from './components/PayoutStanding';
 import TakingsCard from './components/TakingsCard';
@@ -31,6 +33,7 @@ export default function ShopHome(): ReactElement {
   const {vendor, display_name} = useUser();
   const underWay = useAppSelector(state => isUnderWay(state.till.sale));
 
+  useNoticePolling();
   const polled = usePollWhileSeen();
   const takings = useTakings({}, polled);
   const balance = useShopBalance(undefined, polled);
@@ -56,6 +59,7 @@ export default function ShopHome(): ReactElement {
             label={t('shop.find')}
             onPress={() => navigation.navigate('FindReceipt')}
           />
+          <Bell />
         </GreetingHeader>
       }
       footer={

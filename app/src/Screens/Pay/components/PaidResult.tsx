@@ -8,6 +8,7 @@ import Screen from '../../../Components/Screen';
 import {SlipLine} from '../../../Components/Slip';
 import {haptics} from '../../../service/haptics';
 import PaymentMade from '../../Receipt/components/PaymentMade';
+import ServiceOffer from '../../Vehicles/components/ServiceOffer';
 
 interface Props {
   payment: Payment;
@@ -30,6 +31,7 @@ export default function PaidResult({
     <Screen
       footer={
         <>
+          {!moreLikely && <ServiceOffer payment={payment} />}
           <Button
             kind={moreLikely ? 'secondary' : 'primary'}
             label={t('common.done')}

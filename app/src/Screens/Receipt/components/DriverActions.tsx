@@ -1,6 +1,7 @@
 import type {Receipt} from '@vms/core/api/receipts';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import ServiceOffer from '../../Vehicles/components/ServiceOffer';
 import ReportSheet from './ReportSheet';
 import WindowAction from './WindowAction';
 
@@ -14,6 +15,7 @@ export default function DriverActions({
 
   return (
     <>
+      <ServiceOffer payment={receipt} />
       {!receipt.dispute && (
         <WindowAction
           receipt={receipt}

@@ -1,0 +1,88 @@
+import type {ServiceRecord} from '@vms/core/garage/records';
+import type {VehicleSummary} from '@vms/core/garage/summary';
+import {milesText} from '@vms/core/garage/wording';
+import {formatMoney} from '@vms/core/money';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import Column from '../../../Components/Column';
+import HeroCard from '../../../Components/HeroCard';
+import Row from '../../../Components/Row';
+import Text from '../../../Components/Text';
+import {radius} from '../../../constant/theme';
+import {themedStyles} from '../../../context/theme';
+import {useToday} from '../../../hooks/useToday';
+import {spentInLastYear} from '../spending';
+import {joinFacts, whenText} from '../wording';
+
+function Figure({value, label}: {value: string; label: string}): ReactElement {
+  return (
+    <Column accessible fill gap={0} style={useStyles().figure}>
+      <Text variant="heading" color="onHero">
+        {value}
+      </Text>
+      <Text variant="caption" color="onHero">
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+interface Props {
+  summary: VehicleSummary;
+  services: ServiceRecord[];
+}
+
+export default function OdometerCard({summary, services}: Props): ReactElement {
+  const {t} = useTranslation();
+  const today = useToday();
+  const {odometer_mi, dial_mi, last_reading_on, miles_per_day, pace} = summary;
+  const perDay = miles_per_day.toLocaleString('en-US', {
+    maximumFractionDigits: miles_per_day < 10 ? 1 : 0,
+  });
+  return (
+    <HeroCard>
+      <Column gap={2}>
+        <Text variant="rowTitle" color="onHero">
+          {t(
+            dial_mi === odometer_mi
+              ? 'mileage.odometer'
+              : 'mileage.true_mileage',
+          )}
+        </Text>
+        <Text
+          testID="odometer"
+          variant="figure"
+          color="onHero"
+          maxFontSizeMultiplier={1.3}>
+          {milesText(odometer_mi)}
+        </Text>
+        <Text color="onHero">
+          {joinFacts(
+            t('mileage.read', {when: whenText(last_reading_on, today)}),
+            dial_mi !== odometer_mi &&
+              t('mileage.dial', {miles: milesText(dial_mi)}),
+          )}
+        </Text>
+      </Column>
+      <Row gap={8} align="stretch">
+        <Figure
+          value={perDay}
+          label={t(pace.since ? 'mileage.per_day' : 'mileage.per_day_assumed')}
+        />
+        <Figure
+          value={formatMoney(spentInLastYear(services, today))}
+          label={t('services.spent_year')}
+        />
+      </Row>
+    </HeroCard>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  figure: {
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+    borderRadius: radius.input,
+    backgroundColor: colors.heroPanel,
+  },
+}));
