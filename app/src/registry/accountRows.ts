@@ -4,6 +4,7 @@ import NameRow from '../Screens/Account/components/NameRow';
 import SignOutRow from '../Screens/Account/components/SignOutRow';
 import TimeZoneRow from '../Screens/Account/components/TimeZoneRow';
 import WarningsRow from '../Screens/Reminders/components/WarningsRow';
+import HomeAreaRow from '../Screens/Weather/components/HomeAreaRow';
 
 export interface AccountRow {
   /** Draws a compact `ListRow`, with any sheet or dialog that it opens. */
@@ -15,6 +16,7 @@ export interface AccountRow {
 
 export const accountRows: AccountRow[] = [
   {component: NameRow, audience: 'account', group: 'profile'},
+  {component: HomeAreaRow, audience: 'driver', group: 'profile'},
   {component: TimeZoneRow, audience: 'account', group: 'profile'},
   {component: WarningsRow, audience: 'driver', group: 'settings'},
   {component: SignOutRow, audience: 'account', group: 'leaving'},

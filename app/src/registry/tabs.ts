@@ -1,5 +1,6 @@
 import type {TabEntry} from '../Navigations/routes';
 import {accountTab} from '../Screens/Account/routes';
+import {helpTab} from '../Screens/Help/routes';
 import {driverHomeTab} from '../Screens/Home/routes';
 import {shopHomeTab} from '../Screens/Shop/routes';
 import {vehiclesTab} from '../Screens/Vehicles/routes';
@@ -11,5 +12,6 @@ export const tabs: TabEntry[] = [
   shopHomeTab,
   vehiclesTab,
   walletTab,
+  helpTab,
   accountTab,
 ];
