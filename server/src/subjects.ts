@@ -1,5 +1,6 @@
 import {accounts} from './accounts';
 import {cards} from './cards';
+import {deletion} from './deletion';
 import {garage} from './garage';
 import {history} from './history';
 import {ledger} from './ledger';
@@ -18,6 +19,7 @@ import {weather} from './weather';
 export const subjects: Subject[] = [
   accounts,
   cards,
+  deletion,
   garage,
   history,
   ledger,

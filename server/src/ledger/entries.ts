@@ -12,6 +12,7 @@ export const MOVEMENTS = {
   payout: ['shop', 'bank'],
   payout_return: ['bank', 'shop'],
   manual_refund: ['wallet', 'bank'],
+  manual_payout: ['shop', 'bank'],
 } as const satisfies Record<string, readonly [Book, Book]>;
 
 export type EntryKind = keyof typeof MOVEMENTS;

@@ -16,14 +16,20 @@ interface Source {
 
 /**
  * Every such record has exactly one entry. The books check and the statements
- * both read this list, and an entry of a kind that is not here is a stray.
+ * both read this list.
  */
-const SOURCES: Partial<Record<EntryKind, Source>> = {
+const SOURCES: Record<EntryKind, Source> = {
   card_charge: {
     table: 'card_charges',
     where: `status = 'succeeded'`,
     wallet: 'user_id',
     detail: 'kind',
+  },
+  card_refund: {
+    table: 'card_refunds',
+    where: `status = 'succeeded'`,
+    wallet: 'user_id',
+    detail: `'Account deleted'::text`,
   },
   payment: {
     table: 'payments',
@@ -44,6 +50,18 @@ const SOURCES: Partial<Record<EntryKind, Source>> = {
     where: `status = 'returned'`,
     shop: 'vendor_id',
     detail: 'return_reason',
+  },
+  manual_refund: {
+    table: 'settlements',
+    where: `role = 'driver'`,
+    wallet: 'user_id',
+    detail: 'reference',
+  },
+  manual_payout: {
+    table: 'settlements',
+    where: `role = 'vendor'`,
+    shop: 'user_id',
+    detail: 'reference',
   },
 };
 

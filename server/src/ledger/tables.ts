@@ -15,7 +15,11 @@ export interface EntryRow {
 declare module '../database/tables' {
   interface Tables {
     entries: EntryRow;
-    wallets: {user_id: string; balance_cents: Generated<number>};
+    wallets: {
+      user_id: string;
+      balance_cents: Generated<number>;
+      is_frozen: Generated<boolean>;
+    };
   }
 }
 
@@ -23,12 +27,14 @@ export const ledgerSchema = `
   -- Spare room on each page lets a balance change without touching the index.
   create table wallets (
     user_id uuid primary key references users,
-    balance_cents bigint not null default 0 constraint wallet_not_negative check (balance_cents >= 0)
+    balance_cents bigint not null default 0 constraint wallet_not_negative check (balance_cents >= 0),
+    is_frozen boolean not null default false
   ) with (fillfactor = 70);
 
   create type book as enum ('cards', 'wallet', 'shop', 'bank');
   create type entry_kind as enum (
-    'card_charge', 'card_refund', 'payment', 'refund', 'payout', 'payout_return', 'manual_refund'
+    'card_charge', 'card_refund', 'payment', 'refund', 'payout', 'payout_return',
+    'manual_refund', 'manual_payout'
   );
 
   -- A row holds both sides, so the books cannot be unbalanced, and its key books each record once.

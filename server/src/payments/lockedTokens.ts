@@ -10,11 +10,11 @@ export interface LockedToken extends TokenState {
 
 // Wallets are locked in id order, so two batches cannot deadlock.
 const lockWalletsOfTokens = prepared<
-  {user_id: string; balance_cents: number},
+  {user_id: string; balance_cents: number; is_frozen: boolean},
   [tokenIds: string[]]
 >(
   'lock_wallets_of_tokens',
-  `select user_id, balance_cents from wallets
+  `select user_id, balance_cents, is_frozen from wallets
    where user_id = any(array(select driver_id from pay_tokens where id = any($1::uuid[])))
    order by user_id for no key update`,
 );
@@ -38,7 +38,9 @@ export async function lockTokens(
   const locked = new Map<string, LockedToken>();
   for (const token of tokens) {
     const wallet = wallets.get(token.driver_id);
-    if (wallet) locked.set(token.id, Object.assign(token, {wallet}));
+    if (!wallet) continue;
+    token.is_cancelled ||= wallet.is_frozen;
+    locked.set(token.id, Object.assign(token, {wallet}));
   }
   return locked;
 }

@@ -7,6 +7,7 @@ import {v7 as uuidv7} from 'uuid';
 import type {Caller} from '../accounts/sessions';
 import type {Db} from '../database/tables';
 import {notFound, Refusal} from '../http/refusal';
+import {refuseIfFrozen} from '../ledger/wallets';
 import {toDispute} from '../payments/receipts';
 import type {DisputeRow} from '../payments/tables';
 import type {Services} from '../services';
@@ -25,6 +26,7 @@ export function fileDispute(
 ): Promise<Dispute> {
   return db.transaction().execute(async tx => {
     const payment = await lockPayment(tx, txn_id, driver);
+    await refuseIfFrozen(tx, driver.id);
     const now = clock.now();
     if (payment.dispute) throw new Refusal(disputeRefusals.already_disputed);
     if (!isWindowOpen(payment, now))

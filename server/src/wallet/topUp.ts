@@ -12,7 +12,7 @@ import {CardsNotReached, type ChargeOutcome} from '../cards/processor';
 import type {CardChargeRow} from '../cards/tables';
 import type {Db} from '../database/tables';
 import {Refusal} from '../http/refusal';
-import {lockWallet} from '../ledger/wallets';
+import {lockWallet, refuseIfFrozen} from '../ledger/wallets';
 import {within} from '../lib/within';
 import type {Services} from '../services';
 import {requireCard} from './guards';
@@ -55,6 +55,7 @@ async function findOrSaveCharge(
 
   return db.transaction().execute(async tx => {
     await lockWallet(tx, request.userId);
+    await refuseIfFrozen(tx, request.userId);
     const rival = await chargeUnderKey(tx, request);
     if (rival) return {charge: rival, isNew: false};
     const charge = await saveCharge(

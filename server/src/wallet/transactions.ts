@@ -3,6 +3,7 @@ import type {WalletTxn} from '@vms/core/api/wallet';
 import type {CardChargeRow} from '../cards/tables';
 import {newestFirst, toPage} from '../database/paging';
 import type {Db} from '../database/tables';
+import type {CardRefundRow} from '../deletion/tables';
 import {receiptNumberOf} from '../payments/receiptNumber';
 
 interface ShopMovement {
@@ -16,6 +17,12 @@ interface ShopMovement {
   created_at: Date;
 }
 
+type CardMovement = Pick<WalletTxn, 'kind'> &
+  Pick<
+    CardChargeRow,
+    'id' | 'user_id' | 'amount_cents' | 'status' | 'created_at'
+  >;
+
 export function cardChargeTxn({
   id,
   user_id,
@@ -23,7 +30,7 @@ export function cardChargeTxn({
   amount_cents,
   status,
   created_at,
-}: CardChargeRow): WalletTxn {
+}: CardMovement): WalletTxn {
   return {
     id,
     user_id,
@@ -37,6 +44,15 @@ export function cardChargeTxn({
     external_ref: id,
     created_at: created_at.toISOString(),
   };
+}
+
+function cardRefundTxn(refund: CardRefundRow): WalletTxn {
+  return cardChargeTxn({
+    ...refund,
+    kind: 'refund',
+    amount_cents: -refund.amount_cents,
+    status: refund.status === 'refused' ? 'failed' : refund.status,
+  });
 }
 
 function shopTxn(
@@ -73,7 +89,12 @@ export async function walletTransactions(
     .selectFrom('payments')
     .innerJoin('vendors', 'vendors.id', 'payments.vendor_id')
     .select(SHOP_COLUMNS);
-  const [cardCharges, payments, refunds] = await Promise.all([
+  const [cardRefunds, cardCharges, payments, refunds] = await Promise.all([
+    newestFirst(
+      db.selectFrom('card_refunds').selectAll().where('user_id', '=', driverId),
+      'card_refunds',
+      page,
+    ).execute(),
     newestFirst(
       db.selectFrom('card_charges').selectAll().where('user_id', '=', driverId),
       'card_charges',
@@ -97,6 +118,7 @@ export async function walletTransactions(
   ]);
 
   const found = [
+    ...cardRefunds.map(cardRefundTxn),
     ...cardCharges.map(cardChargeTxn),
     ...payments.map(payment => shopTxn('payment', payment)),
     ...refunds.map(refund => shopTxn('refund', refund)),
