@@ -27,7 +27,7 @@ afterEach(() => checkBooksAndStopPlans(server));
 async function phoneOnPlan(driver, options = {}) {
   const phone = await openPhone({as: driver, ...options});
   await openPlan(phone);
-  await phone.getByTestId('monthly-amount').waitFor();
+  await button(phone, /^Contribution day/).waitFor();
   return phone;
 }
 
@@ -73,7 +73,7 @@ test('a driver sets their own amount, pauses, resumes and goes back to the calcu
   await seeMonthlyAmount(phone, '$45.00');
 
   await tap(phone, 'Pause plan');
-  await see(phone, 'Next charge: $45.00 on Jan 15, 2027');
+  await see(phone, 'If you resume: $45.00 on Jan 15, 2027');
   expect((await driver.plan()).status).toBe('paused');
   await expectAccessible(phone);
   await screenshot(phone, 'plan-paused-dark');

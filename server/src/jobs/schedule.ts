@@ -1,10 +1,11 @@
 import PgBoss from 'pg-boss';
-import {queryPool, type SqlResult} from '../database/pool';
+import {queryPool, sqlState, type SqlResult} from '../database/pool';
 import type {Services} from '../services';
 import type {Job} from './job';
 
 const POLL_SECONDS = 10;
 const STOP_WAIT_MS = 5_000;
+const DEADLOCK = '40P01';
 
 /** Runs the jobs on their schedules until the returned function is called. */
 export async function scheduleJobs(
@@ -18,6 +19,8 @@ export async function scheduleJobs(
   // end the process. It takes "no result" calmly, as it does from its own closed pool.
   const executeSql = (text: string, values: unknown[]): Promise<SqlResult> =>
     queryPool(pool, text, values).catch((err: unknown) => {
+      // Processes that start together on a new database can deadlock while making the queues.
+      if (sqlState(err) === DEADLOCK) return executeSql(text, values);
       if (state === 'starting') throw err;
       if (state === 'running')
         log.warn({err}, 'the job queue cannot use the database');

@@ -1,8 +1,7 @@
-import {dayInZone} from '@vms/core/calendar';
+import {dayInZone, startOfDay} from '@vms/core/calendar';
 import {formatMoney} from '@vms/core/money';
 import {RETRY_AFTER_DAYS, retryOn} from '@vms/core/savings/schedule';
 import {lockWallet} from '../ledger/wallets';
-import {startOfDay} from '../lib/startOfDay';
 import {notify} from '../notifications/notify';
 import type {Services} from '../services';
 import {storedPlan} from './plans';

@@ -1,6 +1,6 @@
+import {startOfDay} from '@vms/core/calendar';
 import {DEFAULT_CONTRIBUTION_DAY} from '@vms/core/savings/schedule';
 import type {Db} from '../database/tables';
-import {startOfDay} from '../lib/startOfDay';
 import type {PlanRow} from './tables';
 
 export interface Saver {

@@ -1,3 +1,4 @@
+import type {Plan} from '@vms/core/api/plan';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Group from '../../Components/Group';
@@ -10,12 +11,16 @@ import {useOffline} from '../../hooks/useOffline';
 import SavedCard from '../Wallet/components/SavedCard';
 import AmountSheet from './components/AmountSheet';
 import DaySheet from './components/DaySheet';
+import NoLines from './components/NoLines';
 import PlanFooter from './components/PlanFooter';
 import PlanHero from './components/PlanHero';
 import PlanLines from './components/PlanLines';
 import PlanNotices from './components/PlanNotices';
 import {ordinalDay} from './ordinalDay';
-import {usePlan} from './usePlan';
+import {stageOf, usePlan} from './usePlan';
+
+const hasNothingYet = (plan: Plan): boolean =>
+  stageOf(plan) === 'new' && plan.lines.length === 0;
 
 export default function PlanScreen(): ReactElement {
   const {t} = useTranslation();
@@ -42,7 +47,7 @@ export default function PlanScreen(): ReactElement {
       <Loaded query={query} skeleton={skeleton}>
         {plan => (
           <>
-            <PlanHero plan={plan} />
+            {hasNothingYet(plan) ? <NoLines /> : <PlanHero plan={plan} />}
             <PlanNotices plan={plan} />
             <Group>
               <ListRow
@@ -65,7 +70,7 @@ export default function PlanScreen(): ReactElement {
               />
             </Group>
             <SavedCard />
-            <PlanLines lines={plan.lines} />
+            {!hasNothingYet(plan) && <PlanLines lines={plan.lines} />}
             {editing === 'amount' && (
               <AmountSheet plan={plan} onClose={close} />
             )}

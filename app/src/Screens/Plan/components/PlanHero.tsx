@@ -24,9 +24,11 @@ function amountNote({
 }: Plan): string {
   if (is_override)
     return t('plan.own_amount_note', {amount: formatMoney(computed_cents)});
-  return monthly_cents !== null && computed_cents < monthly_cents
+  if (monthly_cents === null || monthly_cents === computed_cents)
+    return t('plan.from_services');
+  return computed_cents < monthly_cents
     ? t('plan.fallen_note', {amount: formatMoney(monthly_cents)})
-    : t('plan.from_services');
+    : t('plan.confirmed_note');
 }
 
 function Fact({label, value}: {label: string; value: string}): ReactElement {

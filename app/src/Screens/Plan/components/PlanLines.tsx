@@ -1,9 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import type {PlanLine} from '@vms/core/api/plan';
 import {formatMoney} from '@vms/core/money';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import EmptyState from '../../../Components/EmptyState';
 import Group from '../../../Components/Group';
 import ListRow from '../../../Components/ListRow';
 import SectionTitle from '../../../Components/SectionTitle';
@@ -11,28 +9,14 @@ import Text from '../../../Components/Text';
 import {useOffline} from '../../../hooks/useOffline';
 import {formatDay} from '../../../lib/dates';
 import LineSheet from './LineSheet';
+import NoLines from './NoLines';
 
 export default function PlanLines({lines}: {lines: PlanLine[]}): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const offline = useOffline();
   const [editing, setEditing] = useState<PlanLine>();
 
-  if (lines.length === 0) {
-    return (
-      <EmptyState
-        icon="construct-outline"
-        title={t('plan.no_lines_title')}
-        text={t('plan.no_lines_text')}
-        action={{
-          kind: 'secondary',
-          label: t('plan.go_to_vehicles'),
-          onPress: () =>
-            navigation.navigate('Tabs', {screen: 'Vehicles'}, {pop: true}),
-        }}
-      />
-    );
-  }
+  if (lines.length === 0) return <NoLines />;
   return (
     <>
       <SectionTitle title={t('plan.lines')} />
