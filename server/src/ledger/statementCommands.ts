@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {createReadStream} from 'node:fs';
-import {rm} from 'node:fs/promises';
+import {open, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import type {Role} from '@vms/core/api/accounts';
@@ -103,11 +102,14 @@ function statementCommand(role: Role | null, summary: string): OperatorCommand {
     }),
     run: (services, input) => draftStatement(services, name, role, input),
     async deliver(statement, {out}) {
-      const draft = statement.saved_to;
-      const saved_to = await saveFile(out, createReadStream(draft)).finally(
-        () => rm(draft),
-      );
-      return {...statement, saved_to};
+      const draft = await open(statement.saved_to);
+      try {
+        const saved_to = await saveFile(out, draft.createReadStream());
+        return {...statement, saved_to};
+      } finally {
+        await draft.close();
+        await rm(statement.saved_to);
+      }
     },
     print: statement =>
       factList({

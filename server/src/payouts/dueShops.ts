@@ -25,16 +25,15 @@ export interface LeftOut {
 }
 
 async function lockAndRelease(tx: Db, now: Date): Promise<string[]> {
+  // In this order, a shop that the nightly job releases meanwhile is still in one list.
+  const newlyOwed = await shopsWithPayable(tx, now);
   const alreadyOwed = await tx
     .selectFrom('shop_books')
     .select('vendor_id')
     .where('released_cents', '>', 0)
     .execute();
   const shopIds = [
-    ...new Set([
-      ...alreadyOwed.map(shop => shop.vendor_id),
-      ...(await shopsWithPayable(tx, now)),
-    ]),
+    ...new Set([...alreadyOwed.map(shop => shop.vendor_id), ...newlyOwed]),
   ];
   await lockShops(tx, shopIds);
   await releasePayments(tx, shopIds, now);

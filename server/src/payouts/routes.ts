@@ -5,6 +5,7 @@ import {
   readShopBalance,
   type Payout,
 } from '@vms/core/api/payouts';
+import {sql} from 'kysely';
 import {newestFirst, toPage} from '../database/paging';
 import {notFound} from '../http/refusal';
 import type {Router} from '../http/router';
@@ -54,8 +55,9 @@ export function payoutRoutes(
       .selectFrom('payout_payments')
       .select('id')
       .where('payout_id', '=', payout.id);
+    const page = newestFirst(listed, 'payout_payments', query);
     const rows = await selectPayments(db)
-      .where('payments.id', 'in', newestFirst(listed, 'payout_payments', query))
+      .where(sql<boolean>`payments.id = any(array(${page}))`)
       .orderBy('payments.created_at', 'desc')
       .orderBy('payments.id', 'desc')
       .execute();

@@ -1,10 +1,11 @@
+import {existsSync} from 'node:fs';
 import {id, shape, text} from '@vms/core/api/fields';
 import {formatMoney} from '@vms/core/money';
 import Joi from 'joi';
 import {PlainError} from '../lib/plainError';
 import {operatorCommand, type OperatorCommand} from '../operator/command';
 import {limit, LIMIT_USAGE} from '../operator/fields';
-import {saveFile} from '../operator/saveFile';
+import {saveFile, typedPath} from '../operator/saveFile';
 import {factList, textTable} from '../operator/table';
 import {LEFT_OUT_REASONS, type LeftOut} from './dueShops';
 import {closeRun, markReturned} from './outcomes';
@@ -15,6 +16,8 @@ import {runPayouts} from './runs';
 interface FileDelivery {
   file?: string;
   saved_to?: string;
+  /** Nothing was saved, and an older file is still where this one would have gone. */
+  stale_file?: string;
 }
 
 const RUN_USAGE = {'<run>': "the run's id, from payouts list"};
@@ -24,7 +27,11 @@ async function deliverFile<Result extends FileDelivery & {run: Run | null}>(
   result: Result,
   {out}: {out?: string},
 ): Promise<Result> {
-  if (!result.file || !out) return result;
+  if (!out) return result;
+  if (!result.file) {
+    const path = typedPath(out);
+    return existsSync(path) ? {...result, stale_file: path} : result;
+  }
   const saved_to = await saveFile(out, result.file).catch((error: Error) => {
     throw new PlainError(
       `${error.message}. The run stands; get its file with: payouts file ${result.run?.id} --out <path>`,
@@ -78,7 +85,7 @@ const startRun = operatorCommand({
     return {run, left_out: leftOut, file};
   },
   deliver: deliverFile,
-  print: ({run, left_out, saved_to}) =>
+  print: ({run, left_out, saved_to, stale_file}) =>
     [
       run ? printRun(run) : 'Nothing to pay, so no file was made.',
       ...left_out.map(
@@ -86,7 +93,12 @@ const startRun = operatorCommand({
           `Left out: ${formatMoney(shop.payable_cents)} for ${shop.email ?? shop.vendor_id}, because ${LEFT_OUT_REASONS[shop.reason]}.`,
       ),
       ...(run ? [nextStep(run, saved_to)] : []),
+      ...(stale_file
+        ? [`Do not upload ${stale_file}: it is an older file.`]
+        : []),
     ].join('\n'),
+  // A script that uploads after a success would otherwise pay the last run again.
+  isFailure: result => result.stale_file !== undefined,
 });
 
 const saveAgain = operatorCommand({

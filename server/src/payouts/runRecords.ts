@@ -8,7 +8,7 @@ import {recordAction} from '../operator/audit';
 import type {Services} from '../services';
 import type {RunStatus} from './tables';
 
-export const BANK_FILE_LIFE_DAYS = 730;
+const BANK_FILE_LIFE_DAYS = 730;
 
 export interface RunSummary {
   id: string;

@@ -39,6 +39,14 @@ test('every command has help for each of its inputs, and --json', () => {
   });
 });
 
+test('--help needs no database', async () => {
+  const {code, stdout} = await runVms(['payouts', 'returned', '--help'], {
+    DATABASE_URL: 'not an address',
+  });
+  expect(code).toBe(0);
+  expect(stdout).toMatch(/<trace>.*--code <code>.*--json/s);
+});
+
 describe.each([
   ['with the server running', true],
   ['with no server', false],
@@ -89,6 +97,10 @@ describe.each([
     expect(readFileSync(first, 'ascii')).toContain(SAMPLE_ACCOUNT.account);
     expect(statSync(first).mode & 0o077).toBe(0);
     await printed('payouts', 'sent', run.id);
+    expect(await vms('payouts', 'run', '--out', first)).toMatchObject({
+      code: 1,
+      stdout: expect.stringContaining(`Do not upload ${first}`),
+    });
     expect(await printed('payouts', 'file', run.id, '--out', second)).toContain(
       'would pay twice',
     );
@@ -119,6 +131,11 @@ describe.each([
       code: 1,
       stdout: '',
       stderr: `No payout run has the id ${dispute.id}.\n`,
+    });
+    const nowhere = inFolder('missing/all.csv');
+    expect(await vms('statements', 'all', '--out', nowhere)).toMatchObject({
+      code: 1,
+      stderr: expect.stringMatching(/^Cannot save the file: .*\n$/),
     });
     await withBooks(({db}) =>
       sql`update wallets set balance_cents = 1`.execute(db),
