@@ -1,11 +1,10 @@
 import {createWriteStream} from 'node:fs';
 import {pipeline} from 'node:stream/promises';
-import {addDays, dayInZone, type Day} from '@vms/core/calendar';
+import {addDays, dayInZone, startOfDay, type Day} from '@vms/core/calendar';
 import {centsToDecimal} from '@vms/core/money';
 import {stringify} from 'csv-stringify/sync';
 import {sql, type RawBuilder} from 'kysely';
 import type {Db} from '../database/tables';
-import {startOfDay} from '../lib/startOfDay';
 import {receiptNumberOf} from '../payments/receiptNumber';
 import {onSnapshot} from './snapshot';
 import {sourceRecords} from './sources';

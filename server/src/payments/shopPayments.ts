@@ -4,11 +4,10 @@ import type {
   PaymentSearch,
   PaymentSummary,
 } from '@vms/core/api/receipts';
-import {addDays, dayInZone, type Day} from '@vms/core/calendar';
+import {addDays, dayInZone, startOfDay, type Day} from '@vms/core/calendar';
 import {sql, type RawBuilder} from 'kysely';
 import type {Caller} from '../accounts/sessions';
 import {newestFirst, toPage} from '../database/paging';
-import {startOfDay} from '../lib/startOfDay';
 import type {Services} from '../services';
 import {receiptBits} from './receiptNumber';
 import {selectPayments, toPaymentSummary} from './receipts';

@@ -1,1 +1,0 @@
-export {startOfDay} from '@vms/core/calendar';
