@@ -5,6 +5,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../../Components/Button';
 import MoneyField from '../../../Components/MoneyField';
+import Row from '../../../Components/Row';
+import TestMoneyLabel from '../../../Components/TestMoneyLabel';
 import {useForm} from '../../../hooks/useForm';
 import {formatDay} from '../../../lib/dates';
 import {centsIn} from '../../../lib/readForm';
@@ -72,6 +74,9 @@ export default function AmountSheet({
         label={t('plan.amount_field')}
         hint={t('plan.amount_hint', {min: formatMoney(MIN_OVERRIDE_CENTS)})}
       />
+      <Row>
+        <TestMoneyLabel />
+      </Row>
       {hasNoCard && <SavedCard />}
       {is_override && computed_cents > 0 && (
         <Button
