@@ -1,10 +1,12 @@
 import {expect, test} from 'vitest';
 import {addCar} from '../server/test/garage/support';
-import {button, fillIn, see, seeNo, tap} from './support/actions';
+import {button, fillIn, see, tap} from './support/actions';
 import {eventually, notificationTray} from './support/garage';
 import {usePhones} from './support/phones';
 
 const {server, openPhone} = usePhones();
+
+const unreadDot = phone => phone.getByRole('img', {name: 'Unread'});
 
 test('a longer warning sends the reminder, and a tap on it opens the interval and reads it', async () => {
   const car = await addCar(server, 30_000);
@@ -18,7 +20,7 @@ test('a longer warning sends the reminder, and a tap on it opens the interval an
   await fillIn(phone, {'Miles ahead': '1,000'});
   await tap(phone, 'Save');
   await see(phone, "14 days or 1,000 mi before it's due");
-  await see(phone, 'Unread');
+  await unreadDot(phone).waitFor();
   await eventually(() => tray.shown).toEqual(['Oil is due soon']);
 
   await tray.tapNewest(phone);
@@ -39,7 +41,7 @@ test('with notifications denied it says so, and what is read offline reaches the
   await tap(phone, 'Reminders, 1 unread');
   await see(phone, 'Notifications are off');
   await tap(phone, 'Mark all read');
-  await seeNo(phone, 'Unread');
+  await unreadDot(phone).waitFor({state: 'detached'});
 
   await phone.context().setOffline(false);
   await eventually(car.notices).toMatchObject([{read: true}]);

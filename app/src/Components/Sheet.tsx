@@ -25,6 +25,8 @@ interface Props {
   title: string;
   subtitle?: string;
   onClose(): void;
+  /** It has risen into place. Focusing a field any earlier scrolls the sheet out of line. */
+  onOpened?(): void;
   /** Typed text would be lost, so closing asks first. */
   dirty?: boolean;
   /** Defaults to true: mounting the sheet only while it is open also gives a fresh form. */
@@ -47,6 +49,7 @@ export default function Sheet({
   title,
   subtitle,
   onClose,
+  onOpened,
   dirty = false,
   visible = true,
   children,
@@ -82,6 +85,7 @@ export default function Sheet({
         keyboardBlurBehavior="restore"
         backgroundComponent={Background}
         handleComponent={Handle}
+        onChange={index => index === 0 && onOpened?.()}
         onClose={onClose}>
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <Column

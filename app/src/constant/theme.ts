@@ -9,6 +9,7 @@ export type Tone =
 const sameInBoth = {
   onAction: '#FFFFFF',
   dangerFill: '#DC2626',
+  warningFill: '#D97706',
   successFill: '#15803D',
   heroStart: '#1E3A8A',
   heroEnd: '#2563EB',

@@ -1,5 +1,6 @@
 import type {IntervalStatus} from '@vms/core/garage/due';
-import {vehicleName} from '@vms/core/garage/records';
+import {cycleStart} from '@vms/core/garage/lastDone';
+import {vehicleName, type VehicleData} from '@vms/core/garage/records';
 import type {VehicleSummary} from '@vms/core/garage/summary';
 import {milesText} from '@vms/core/garage/wording';
 import {formatMoney} from '@vms/core/money';
@@ -14,6 +15,7 @@ import Text from '../../Components/Text';
 import {formatDay} from '../../lib/dates';
 import type {ScreenProps} from '../../Navigations/routes';
 import {syncNow} from '../../service/garage/sync';
+import AlertPermission from '../Reminders/components/AlertPermission';
 import Gone from './components/Gone';
 import IntervalCard from './components/IntervalCard';
 import LatestServices from './components/LatestServices';
@@ -24,14 +26,24 @@ import {withVehicle, type VehicleScreenProps} from './withVehicle';
 interface FactsProps {
   status: IntervalStatus;
   summary: VehicleSummary;
+  vehicle: VehicleData;
 }
 
-function Facts({status, summary}: FactsProps): ReactElement {
+function Facts({status, summary, vehicle}: FactsProps): ReactElement {
   const {t} = useTranslation();
   const {remind_mi, remind_on, est_cost_cents, state} = status;
   const reminder = [
     remind_mi !== null && milesText(remind_mi),
     remind_on && formatDay(remind_on),
+  ];
+  const record = vehicle.intervals.find(({id}) => id === status.id);
+  const known = record && cycleStart(record, vehicle.services);
+  // The status fills in whatever is unknown, which is only worth showing where it is counted from.
+  const start = [
+    (known?.mi != null || status.due_mi !== null) &&
+      milesText(status.last_done_mi),
+    (known?.on != null || status.due_on !== null) &&
+      formatDay(status.last_done_on),
   ];
   const perDay = {
     miles: milesText(Math.round(summary.miles_per_day)),
@@ -46,12 +58,7 @@ function Facts({status, summary}: FactsProps): ReactElement {
               ? 'intervals.last_done'
               : 'intervals.counted_from',
           )}
-          value={[
-            status.due_mi !== null && milesText(status.last_done_mi),
-            formatDay(status.last_done_on),
-          ]
-            .filter(Boolean)
-            .join('\n')}
+          value={start.filter(Boolean).join('\n')}
         />
         {state === 'ok' && (
           <SlipLine
@@ -118,7 +125,8 @@ function IntervalScreen({
           action={{label: t('intervals.enter_last_done'), onPress: edit}}
         />
       )}
-      <Facts status={status} summary={summary} />
+      <Facts status={status} summary={summary} vehicle={vehicle} />
+      <AlertPermission />
       <LatestServices
         vehicleId={vehicleId}
         services={vehicle.services.filter(({interval_ids}) =>

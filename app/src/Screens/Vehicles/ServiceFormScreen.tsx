@@ -2,7 +2,6 @@ import type {NewService} from '@vms/core/api/garageInput';
 import {vehicleName, type Reading} from '@vms/core/garage/records';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import Button from '../../Components/Button';
 import DateField from '../../Components/DateField';
 import MoneyField from '../../Components/MoneyField';
 import Text from '../../Components/Text';
@@ -24,10 +23,9 @@ import {
 } from './serviceValues';
 import {useOpenedRecord, useSummary} from './useGarage';
 import {useOdometerSave, type OdometerAction} from './useOdometerSave';
+import {useShortList} from './useShortList';
 import {withVehicle, type VehicleScreenProps} from './withVehicle';
 import {nearestLimitText} from './wording';
-
-const LISTED_AT_FIRST = 3;
 
 function ServiceFormScreen({
   vehicle,
@@ -42,7 +40,6 @@ function ServiceFormScreen({
   const service = useOpenedRecord(vehicle.services, params.serviceId);
   const {save, jumpDialog} = useOdometerSave();
   const [obstacle, setObstacle] = useState<Reading>();
-  const [listsAll, setListsAll] = useState(false);
   const [initialValues] = useState(() =>
     service
       ? valuesOfService(vehicle, service)
@@ -50,6 +47,8 @@ function ServiceFormScreen({
   );
 
   const rules = serviceRules(vehicle, service);
+  // One that the server refused is discarded from its notice instead.
+  const saved = vehicle.services.find(({id}) => id === service?.id);
   const toAction = (input: NewService): OdometerAction =>
     service
       ? {type: 'change_service', id: service.id, input}
@@ -72,12 +71,9 @@ function ServiceFormScreen({
     },
   });
   const {done_on, odometer_mi} = readForm(form.values, rules).body;
-  const listed = intervals.filter(
-    ({id, state}, index) =>
-      listsAll ||
-      state !== 'ok' ||
-      index < LISTED_AT_FIRST ||
-      initialValues.interval_ids.includes(id),
+  const {shown: listed, showMore} = useShortList(
+    intervals,
+    initialValues.interval_ids,
   );
 
   return (
@@ -86,9 +82,9 @@ function ServiceFormScreen({
       form={form}
       saveLabel={t('services.save')}
       removal={
-        service && {
+        saved && {
           kind: 'service',
-          id: service.id,
+          id: saved.id,
           label: t('services.remove'),
           question: t('services.remove_question'),
           consequence: t('services.remove_text'),
@@ -109,17 +105,7 @@ function ServiceFormScreen({
           }))}
         />
       )}
-      {listed.length < intervals.length && (
-        <Button
-          compact
-          kind="secondary"
-          icon="chevron-down"
-          label={t('intervals.show_more', {
-            count: intervals.length - listed.length,
-          })}
-          onPress={() => setListsAll(true)}
-        />
-      )}
+      {showMore}
       <TextField
         form={form}
         name="service_type"

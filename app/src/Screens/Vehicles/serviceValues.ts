@@ -90,6 +90,7 @@ export function serviceRules(
   vehicle: VehicleData,
   service: ServiceRecord | undefined,
 ): FormRules<ServiceValues, NewService> {
+  const before = service && valuesOfService(vehicle, service);
   return {
     numbers: ['odometer_mi'],
     money: ['cost_cents'],
@@ -97,12 +98,18 @@ export function serviceRules(
     schema: service?.odometer_mi === null ? withOptionalOdometer : newService,
     toBody(fields) {
       const names = namesOf(vehicle, fields.interval_ids as string[]);
+      const typedName = [...names, String(fields.service_type).trim()]
+        .filter(Boolean)
+        .join(', ');
+      // An imported service, or one whose interval was renamed, keeps its name until its work is changed.
+      const isSameWork =
+        String(fields.interval_ids) === String(before?.interval_ids) &&
+        fields.service_type === before?.service_type;
       return {
         ...fields,
-        service_type:
-          [...names, String(fields.service_type).trim()]
-            .filter(Boolean)
-            .join(', ') || undefined,
+        service_type: isSameWork
+          ? service?.service_type
+          : typedName || undefined,
         cost_cents: fields.cost_cents ?? null,
         shop: fields.shop || null,
         note: fields.note || null,

@@ -11,8 +11,8 @@ import {formatDay} from '../../../lib/dates';
 import {daysLeftText, milesLeftText} from '../wording';
 
 export const BAR_COLORS: Record<DueState, ColorRole> = {
-  due: 'danger',
-  near: 'warning',
+  due: 'dangerFill',
+  near: 'warningFill',
   ok: 'link',
 };
 
@@ -69,7 +69,7 @@ export default function IntervalMeters({
         <Meter
           label={t('intervals.by_time')}
           left={daysLeftText(days_left)}
-          limit={t('garage.on_day', {day: formatDay(due_on)})}
+          limit={t('intervals.due_on', {day: formatDay(due_on)})}
           progress={status.progress_by_time}
           state={due_reason === 'date' || days_left <= 0 ? state : 'ok'}
         />

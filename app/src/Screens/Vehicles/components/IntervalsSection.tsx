@@ -1,14 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {IntervalStatus} from '@vms/core/garage/due';
 import type {VehicleData} from '@vms/core/garage/records';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import Button from '../../../Components/Button';
 import PromptCard from '../../../Components/PromptCard';
 import SectionTitle from '../../../Components/SectionTitle';
+import {useShortList} from '../useShortList';
 import IntervalCard from './IntervalCard';
-
-const SHOWN_AT_FIRST = 3;
 
 interface Props {
   vehicle: VehicleData;
@@ -22,11 +20,8 @@ export default function IntervalsSection({
 }: Props): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [showsAll, setShowsAll] = useState(false);
   const vehicleId = vehicle.record.id;
-  const shown = intervals.filter(
-    ({state}, index) => showsAll || state !== 'ok' || index < SHOWN_AT_FIRST,
-  );
+  const {shown, showMore} = useShortList(intervals);
 
   return (
     <>
@@ -51,17 +46,7 @@ export default function IntervalsSection({
       {shown.map(status => (
         <IntervalCard key={status.id} status={status} log={vehicle.months} />
       ))}
-      {shown.length < intervals.length && (
-        <Button
-          compact
-          kind="secondary"
-          icon="chevron-down"
-          label={t('intervals.show_more', {
-            count: intervals.length - shown.length,
-          })}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
+      {showMore}
     </>
   );
 }

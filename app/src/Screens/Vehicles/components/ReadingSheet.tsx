@@ -5,8 +5,9 @@ import {
   type Reading,
   type VehicleData,
 } from '@vms/core/garage/records';
-import {useState, type ReactElement} from 'react';
+import {useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import Button from '../../../Components/Button';
 import DateField from '../../../Components/DateField';
 import FormFailure from '../../../Components/FormFailure';
@@ -50,6 +51,7 @@ export default function ReadingSheet({
   const {t} = useTranslation();
   const today = useToday();
   const {save, jumpDialog} = useOdometerSave();
+  const odometer = useRef<TextInput>(null);
   const [obstacle, setObstacle] = useState<Reading>();
 
   const rules: FormRules<Values, NewReading> = {
@@ -83,11 +85,12 @@ export default function ReadingSheet({
       )}
       subtitle={vehicleName(vehicle.record)}
       dirty={form.dirty}
+      onOpened={() => !reading && !form.dirty && odometer.current?.focus()}
       onClose={onClose}>
       {isSwap && <Text>{t('mileage.swap_text')}</Text>}
       <OdometerField
         large={!isSwap}
-        autoFocus={!reading}
+        ref={odometer}
         form={form}
         name="odometer_mi"
         label={t(isSwap ? 'mileage.old_dial' : 'mileage.odometer')}
@@ -128,6 +131,9 @@ export default function ReadingSheet({
           done={t('mileage.deleted')}
           onRemoved={onClose}
         />
+      )}
+      {reading?.source === 'service' && (
+        <Text variant="meta">{t('mileage.service_reading')}</Text>
       )}
       {jumpDialog(form.submit)}
       {obstacle && (

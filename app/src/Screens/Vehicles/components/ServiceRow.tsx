@@ -17,17 +17,17 @@ export default function ServiceRow({
   const navigation = useNavigation();
   const {id, vehicle_id, service_type, done_on, odometer_mi, cost_cents, shop} =
     service;
+  const when = joinFacts(
+    formatDay(done_on),
+    odometer_mi !== null && milesText(odometer_mi),
+  );
   return (
     <ListRow
       icon={serviceIcon(service_type)}
       tone="success"
       title={service_type}
       titleLines={2}
-      subtitle={joinFacts(
-        formatDay(done_on),
-        odometer_mi !== null && milesText(odometer_mi),
-        shop,
-      )}
+      subtitle={shop ? `${when}\n${shop}` : when}
       value={cost_cents === null ? undefined : formatMoney(cost_cents)}
       trailing={useWaitingIds().has(id) && <WaitingPill />}
       onPress={() =>

@@ -1,6 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {IntervalStatus} from '@vms/core/garage/due';
-import {vehicleName, type VehicleData} from '@vms/core/garage/records';
+import {
+  vehicleName,
+  type ReadingLog,
+  type VehicleData,
+} from '@vms/core/garage/records';
 import {milesText} from '@vms/core/garage/wording';
 import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -16,19 +20,28 @@ import Text from '../../../Components/Text';
 import Touchable from '../../../Components/Touchable';
 import {useToday} from '../../../hooks/useToday';
 import {useSummary} from '../useGarage';
+import {useLikelyRange} from '../useLikelyRange';
 import {
   forecastText,
   joinFacts,
   nearestLimitText,
+  rangeText,
   stateLook,
   whenText,
 } from '../wording';
 import {BAR_COLORS} from './IntervalMeters';
 import ReadingSheet from './ReadingSheet';
 
-function NextService({status}: {status: IntervalStatus}): ReactElement {
+function NextService({
+  status,
+  log,
+}: {
+  status: IntervalStatus;
+  log: ReadingLog;
+}): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
+  const range = useLikelyRange(status, log);
   const {id, vehicle_id, service_type, progress_by_miles, progress_by_time} =
     status;
   return (
@@ -53,6 +66,11 @@ function NextService({status}: {status: IntervalStatus}): ReactElement {
       <Text variant="meta">
         {joinFacts(nearestLimitText(status), forecastText(status, today))}
       </Text>
+      {range && (
+        <Text variant="meta" style={styles.range}>
+          {rangeText(range)}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -81,7 +99,7 @@ function VehicleCard({vehicle}: {vehicle: VehicleData}): ReactElement {
         onPress={() => navigation.navigate('Vehicle', {vehicleId})}
       />
       <Column gap={10} style={styles.body}>
-        {next && <NextService status={next} />}
+        {next && <NextService status={next} log={vehicle.months} />}
         {alsoDue > 0 && (
           <Text variant="caption" color="warning">
             {t('garage.also_due', {count: alsoDue})}
@@ -116,5 +134,6 @@ export default memo(VehicleCard);
 const styles = StyleSheet.create({
   body: {paddingHorizontal: 14, paddingBottom: 14},
   next: {gap: 6},
+  range: {marginTop: -6},
   fill: {flex: 1},
 });
