@@ -7,6 +7,8 @@ export interface Refused {
   code: string;
   message?: string;
   field?: string;
+  /** Any further fields of the reply. */
+  extra?: object;
 }
 
 /** No usable answer came, so the request may or may not have taken effect. */

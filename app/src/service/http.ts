@@ -58,9 +58,11 @@ export function abandonRequests(): void {
 
 function refusalIn({status, data}: AxiosResponse): Refused | undefined {
   if (status < 400 || status >= 500) return undefined;
-  const {error, message, field}: Partial<RefusalBody> = data ?? {};
+  const {error, message, field, ...rest}: Partial<RefusalBody> =
+    typeof data === 'object' ? (data ?? {}) : {};
+  const extra = Object.keys(rest).length > 0 ? rest : undefined;
   return typeof error === 'string'
-    ? {kind: 'refused', status, code: error, message, field}
+    ? {kind: 'refused', status, code: error, message, field, extra}
     : undefined;
 }
 

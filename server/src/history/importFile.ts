@@ -3,7 +3,6 @@ import type {
   ImportedRow,
   ImportQuery,
   ImportResult,
-  LineNote,
 } from '@vms/core/api/history';
 import {dayInZone} from '@vms/core/calendar';
 import {cycleKey, cycleStart} from '@vms/core/garage/lastDone';
@@ -25,7 +24,6 @@ import type {NewEntry} from './newEntries';
 import {planImport, type ImportPlan} from './plan';
 import {readHistoryFile, type HistoryFile} from './reader';
 
-const MAX_LINES_LISTED = 10_000;
 const SAMPLE_AT_EACH_END = 3;
 
 async function recordsOf({
@@ -101,9 +99,6 @@ function sampleOf(added: NewEntry[]): ImportedRow[] {
     }));
 }
 
-const listed = (notes: LineNote[]): LineNote[] =>
-  notes.toSorted((a, b) => a.line - b.line).slice(0, MAX_LINES_LISTED);
-
 function resultOf(
   file: HistoryFile,
   plan: ImportPlan,
@@ -113,9 +108,9 @@ function resultOf(
     readings_added: records.readings.length,
     services_added: records.services.length,
     already_there: plan.alreadyThere,
-    skipped: listed(plan.skipped),
-    skipped_count: plan.skipped.length,
-    warnings: listed(plan.warnings),
+    skipped: plan.skipped,
+    skipped_count: plan.skippedCount,
+    warnings: plan.warnings,
     sample: sampleOf(plan.added),
     odometer_mi: plan.odometerMiles,
     intervals_updated: restartedIntervals(plan.history, records),

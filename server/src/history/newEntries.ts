@@ -1,7 +1,7 @@
+import {hash} from 'node:crypto';
 import type {LineNote} from '@vms/core/api/history';
 import {trueMiles} from '@vms/core/garage/dial';
 import type {Reading} from '@vms/core/garage/records';
-import {v5 as uuidv5} from 'uuid';
 import type {Db} from '../database/tables';
 import type {VehicleHistory} from '../garage/history';
 import {findRecords} from '../garage/records';
@@ -10,7 +10,6 @@ import {inTurns} from './inTurns';
 import type {Entry} from './reader/entries';
 import {storedText} from './reader/words';
 
-const ID_NAMESPACE = '3f0c7a52-91de-4b6e-8a47-5d2c6e1b90f4';
 const IDS_PER_QUERY = 2_000;
 
 export interface NewEntry extends Entry {
@@ -62,6 +61,14 @@ async function withoutRepeats(
   return [...firsts.values()];
 }
 
+/** A version 8 UUID. The uuid package's named ids take several times as long. */
+function idFrom(name: string): string {
+  return hash('sha256', name).replace(
+    /^(.{8})(.{4})(.{3})(.{3})(.{12}).*/,
+    '$1-$2-8$3-8$4-$5',
+  );
+}
+
 function countOne(counts: Map<string, number>, key: string): number {
   const count = (counts.get(key) ?? 0) + 1;
   counts.set(key, count);
@@ -94,8 +101,8 @@ export async function siftEntries(
     if (nth <= (held.get(key) ?? 0)) sifted.alreadyThere += 1;
     else
       unmatched.push({
+        id: idFrom(`${history.vehicle.id} ${nth} ${key}`),
         ...entry,
-        id: uuidv5(`${history.vehicle.id} ${nth} ${key}`, ID_NAMESPACE),
       });
   });
 

@@ -1,6 +1,8 @@
+import {setImmediate} from 'node:timers/promises';
 import {daysBetween} from '@vms/core/calendar';
 import type {MileagePoint} from '@vms/core/garage/likelyRange';
 import {countLeading} from '@vms/core/garage/readingLog';
+import {inTurns} from './inTurns';
 
 export interface Conflict<Point> {
   point: Point;
@@ -81,10 +83,10 @@ function distanceFromTrend(
 }
 
 /** The longest run that never falls. Where several are as long, the one that fits the trend. */
-function longestRun<Point extends MileagePoint>(
+async function longestRun<Point extends MileagePoint>(
   sorted: readonly Point[],
   existing: readonly MileagePoint[],
-): Point[] {
+): Promise<Point[]> {
   const upTo = runLengths(sorted.map(point => point.miles));
   const onFrom = runLengths(
     sorted.map(point => -point.miles).reverse(),
@@ -94,7 +96,7 @@ function longestRun<Point extends MileagePoint>(
 
   // The points that can stand at each place of some longest run.
   const places: Point[][] = Array.from({length: longest}, () => []);
-  sorted.forEach((point, index) => {
+  await inTurns(sorted, (point, index) => {
     const place = (upTo[index] ?? 0) - 1;
     if (place + (onFrom[index] ?? 0) === longest) places[place]?.push(point);
   });
@@ -103,7 +105,7 @@ function longestRun<Point extends MileagePoint>(
     .sort(byDayThenMiles);
 
   let previous: Point | undefined;
-  return places.map(rivals => {
+  return inTurns(places, rivals => {
     const canFollow = rivals.filter(
       point =>
         !previous ||
@@ -121,29 +123,36 @@ function longestRun<Point extends MileagePoint>(
  * Keeps as many points as can be in order, with each other and with `existing`,
  * which all stay. Takes n log n. The kept points come back oldest first.
  */
-export function putInOrder<Point extends MileagePoint>(
+export async function putInOrder<Point extends MileagePoint>(
   points: readonly Point[],
   existing: readonly MileagePoint[] = [],
-): Ordered<Point> {
+): Promise<Ordered<Point>> {
   const conflicts: Conflict<Point>[] = [];
-  const fitting = (
+  const fitting = async (
     candidates: readonly Point[],
     fixed: readonly MileagePoint[],
     isExisting: boolean,
-  ): Point[] => {
-    const contradiction = contradictionFinder(fixed);
-    return candidates.filter(point => {
-      const against = contradiction(point);
+  ): Promise<Point[]> => {
+    const found = await inTurns(candidates, contradictionFinder(fixed));
+    await setImmediate();
+    return candidates.filter((point, index) => {
+      const against = found[index];
       if (against) conflicts.push({point, against, isExisting});
       return !against;
     });
   };
 
   const fixed = existing.toSorted(byDayThenMiles);
-  const candidates = fitting(points.toSorted(byDayThenMiles), fixed, true);
-  const run = longestRun(candidates, fixed);
+  const candidates = await fitting(
+    points.toSorted(byDayThenMiles),
+    fixed,
+    true,
+  );
+  const run = await longestRun(candidates, fixed);
   // The run is as long as can be, so every point outside it contradicts it.
   const kept =
-    run.length < candidates.length ? fitting(candidates, run, false) : run;
+    run.length < candidates.length
+      ? await fitting(candidates, run, false)
+      : run;
   return {kept, conflicts};
 }

@@ -14,6 +14,8 @@ import type {HistoryFile} from './reader';
 /** A day and a night at the wheel. Anything more is likely to be an extra digit. */
 const MOST_MILES_IN_A_DAY = 2_000;
 
+const MAX_LINES_LISTED = 10_000;
+
 /** What importing a file would do to a vehicle. */
 export interface ImportPlan {
   history: VehicleHistory;
@@ -22,7 +24,9 @@ export interface ImportPlan {
   /** Readings of 0 that the imported history shows to be placeholders. */
   removeIds: string[];
   alreadyThere: number;
+  /** In the order of their lines, and cut short at `MAX_LINES_LISTED`. */
   skipped: LineNote[];
+  skippedCount: number;
   warnings: LineNote[];
   odometerMiles: number;
 }
@@ -71,6 +75,18 @@ async function leaps(points: (Measured | MileagePoint)[]): Promise<LineNote[]> {
   return found;
 }
 
+function firstLines<Item>(
+  items: Item[],
+  lineOf: (item: Item) => number,
+): Item[] {
+  return items
+    .toSorted((a, b) => lineOf(a) - lineOf(b))
+    .slice(0, MAX_LINES_LISTED);
+}
+
+const listed = (...notes: LineNote[][]): LineNote[] =>
+  firstLines(notes.flat(), ({line}) => line);
+
 export async function planImport(
   db: Db,
   userId: string,
@@ -87,7 +103,10 @@ export async function planImport(
   const existing = history.readings
     .filter(reading => !isZero(reading))
     .map(({logged_on, odometer_mi}) => ({day: logged_on, miles: odometer_mi}));
-  const {kept, conflicts} = putInOrder(fresh.filter(isMeasured), existing);
+  const {kept, conflicts} = await putInOrder(
+    fresh.filter(isMeasured),
+    existing,
+  );
   const firstDriven = kept.find(({miles}) => miles > 0);
 
   const added = [...kept, ...fresh.filter(entry => !isMeasured(entry))].sort(
@@ -96,6 +115,10 @@ export async function planImport(
   const timeline = [...existing, ...kept].sort(byDayThenMiles);
   const doubts = added.flatMap(({line, doubt}) =>
     doubt ? [{line, reason: doubt}] : [],
+  );
+  const misplaced = await inTurns(
+    firstLines(conflicts, ({point}) => point.line),
+    outOfOrder,
   );
   return {
     history,
@@ -107,8 +130,9 @@ export async function planImport(
       )
       .map(({id}) => id),
     alreadyThere,
-    skipped: file.skipped.concat(skipped, await inTurns(conflicts, outOfOrder)),
-    warnings: doubts.concat(await leaps(timeline)),
+    skipped: listed(file.skipped, skipped, misplaced),
+    skippedCount: file.skipped.length + skipped.length + conflicts.length,
+    warnings: listed(doubts, await leaps(timeline)),
     odometerMiles: timeline.at(-1)?.miles ?? 0,
   };
 }

@@ -13,15 +13,15 @@ const contradict = (a, b) =>
 const fit = (points, existing) =>
   points.every(a => [...points, ...existing].every(b => !contradict(a, b)));
 
-test('no larger set of rows is in order, and each skipped row names one that it contradicts', () => {
+test('no larger set of rows is in order, and each skipped row names one that it contradicts', async () => {
   const points = maxLength =>
     fc.array(
       fc.tuple(fc.nat(6), fc.nat(8)).map(pair => on(...pair)),
       {maxLength},
     );
-  fc.assert(
-    fc.property(points(8), points(2), (rows, existing) => {
-      const {kept, conflicts} = putInOrder(rows, existing);
+  await fc.assert(
+    fc.asyncProperty(points(8), points(2), async (rows, existing) => {
+      const {kept, conflicts} = await putInOrder(rows, existing);
       const subsets = Array.from({length: 2 ** rows.length}, (_, bits) =>
         rows.filter((_, index) => bits & (1 << index)),
       );
@@ -50,8 +50,8 @@ test.each([
   [[1000, 1100, 12000, 1300], 12000],
 ])(
   'of two rows that could go from %j, the one off the trend does',
-  (miles, typo) => {
-    const {conflicts} = putInOrder(
+  async (miles, typo) => {
+    const {conflicts} = await putInOrder(
       miles.map((each, week) => on(7 * week, each)),
     );
     expect(conflicts.map(({point}) => point.miles)).toEqual([typo]);

@@ -77,6 +77,7 @@ describe('a file as it was saved', () => {
       csv('Date,Trip miles', '2025-03-14,100'),
       /odometer column/,
     ],
+    ['an endless row', csv(HEADER, '"a"b'.repeat(100_000)), /Line 2 runs past/],
     ['no rows', csv(HEADER), /no rows/],
     [
       'a workbook',

@@ -91,7 +91,8 @@ const startsAsFigure = (cell: string): boolean =>
 
 /** The columns of a header row: one that names a date and an odometer, and holds no data. */
 export function matchColumns(cells: string[]): Columns | undefined {
-  if (cells.filter(startsAsFigure).length > 1) return undefined;
+  if (cells.length < 2 || cells.filter(startsAsFigure).length > 1)
+    return undefined;
   const names = cells.map(cell =>
     cell.length > MAX_NAME_LENGTH || startsAsFigure(cell)
       ? ''

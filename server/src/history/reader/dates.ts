@@ -44,12 +44,16 @@ function realDay(
   let year = Number(yearText);
   if (yearText.length === 2)
     year += 2000 + year > Number(today.slice(0, 4)) + 1 ? 1900 : 2000;
-  const made = new Date(Date.UTC(year, month - 1, date));
   const isReal =
     year >= FIRST_YEAR &&
-    made.getUTCMonth() === month - 1 &&
-    made.getUTCDate() === date;
-  return isReal ? made.toISOString().slice(0, 10) : undefined;
+    month >= 1 &&
+    month <= 12 &&
+    date >= 1 &&
+    Date.UTC(year, month - 1, date) < Date.UTC(year, month, 1);
+  const twoDigits = (value: number): string => String(value).padStart(2, '0');
+  return isReal
+    ? [year, twoDigits(month), twoDigits(date)].join('-')
+    : undefined;
 }
 
 /** "8-Feb-02", "Friday, February 8th, 2002" or "2002 Feb 8". */

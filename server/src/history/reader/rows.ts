@@ -16,6 +16,7 @@ export interface Row {
 
 const MAX_LINES = 400_000;
 const MAX_COLUMNS = 500;
+const MAX_ROW_LENGTH = 100_000;
 const SEPARATORS = [',', ';', '\t', '|'];
 const SLICE_LENGTH = 32 * 1024;
 
@@ -55,13 +56,6 @@ function findSeparator(text: string): string | undefined {
   );
 }
 
-async function* slices(text: string): AsyncGenerator<string> {
-  for (let start = 0; start < text.length; start += SLICE_LENGTH) {
-    await setImmediate();
-    yield text.slice(start, start + SLICE_LENGTH);
-  }
-}
-
 function lineBreaksIn(cells: string[]): number {
   let count = 0;
   for (const cell of cells)
@@ -79,14 +73,28 @@ export async function readRows(bytes: Uint8Array): Promise<Row[]> {
     );
   }
 
-  const source = Readable.from(slices(mendQuotes(text, delimiter)));
+  const mended = mendQuotes(text, delimiter);
   const rows: Row[] = [];
-  let line = 1;
+  let [line, rowStart] = [1, 0];
+
+  async function* slices(): AsyncGenerator<string> {
+    for (let start = 0; start < mended.length; start += SLICE_LENGTH) {
+      await setImmediate();
+      // An unfinished row is parsed again with every slice.
+      if (start - rowStart > MAX_ROW_LENGTH + SLICE_LENGTH)
+        throw unreadable(
+          `Line ${line} runs past ${grouped(MAX_ROW_LENGTH)} characters. Look there for a quotation mark that is not closed.`,
+        );
+      yield mended.slice(start, start + SLICE_LENGTH);
+    }
+  }
+
+  const source = Readable.from(slices());
   return new Promise((resolve, reject) => {
     Papa.parse<string[]>(source, {
       delimiter,
       newline: '\n',
-      step({data: cells, errors}, parser) {
+      step({data: cells, errors, meta}, parser) {
         const lines = 1 + lineBreaksIn(cells);
         const problem =
           (errors.length > 0 &&
@@ -104,6 +112,7 @@ export async function readRows(bytes: Uint8Array): Promise<Row[]> {
         const trimmed = cells.map(cell => cell.trim());
         if (trimmed.some(Boolean)) rows.push({line, cells: trimmed});
         line += lines;
+        rowStart = meta.cursor;
       },
       complete: () => resolve(rows),
       error: reject,

@@ -34,7 +34,8 @@ const SECTION_TITLE = /^#+ ?\p{L}[\p{L} ]*$/u;
 const NUMBERED_UNITS: Record<string, DistanceUnit> = {0: 'km', 1: 'mi'};
 
 export function cellOf({table, cells}: DataRow, meaning: Meaning): string {
-  return cells[table.columns[meaning] ?? -1] ?? '';
+  const column = table.columns[meaning];
+  return column === undefined ? '' : (cells[column] ?? '');
 }
 
 /** Our own export is taken at its word: true miles, real zeros and real repeats. */
@@ -87,7 +88,7 @@ export async function readSheet(rows: Row[]): Promise<Sheet> {
       };
       if (table.unit) tableUnits.add(table.unit);
     } else if (table) {
-      const dataRow = {...row, table};
+      const dataRow = {line: row.line, cells: row.cells, table};
       const saysNothing = !/\p{N}/u.test(
         cellOf(dataRow, 'date') + cellOf(dataRow, 'odometer'),
       );
