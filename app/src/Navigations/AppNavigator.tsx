@@ -3,8 +3,10 @@ import {createStackNavigator} from '@react-navigation/stack';
 import {useMemo, type ComponentType, type ReactElement} from 'react';
 import {useTheme} from '../context/theme';
 import {useAppSelector} from '../redux/hooks';
+import type {RootState} from '../redux/store';
 import {screens} from '../registry/screens';
-import {firstRoute} from './firstRoute';
+import {useDeletionWatch} from '../Screens/Deletion/useDeletionWatch';
+import {firstRoute, type FirstRoute} from './firstRoute';
 import MainTabs from './MainTabs';
 import {navigationRef} from './navigationRef';
 import {isFor, type StackEntry} from './routes';
@@ -15,11 +17,25 @@ const everyScreen: StackEntry[] = [
   {name: 'Tabs', component: MainTabs, audience: 'account'},
   ...screens,
 ];
-const FIRST_ROUTES: string[] = ['SignIn', 'ShopPending', 'Onboarding', 'Tabs'];
+const FIRST_ROUTES: string[] = [
+  'SignIn',
+  'Farewell',
+  'ShopPending',
+  'Onboarding',
+  'Tabs',
+];
+
+/** The outcome of a deletion comes before the sign-in page. */
+function openingRoute(state: RootState): FirstRoute | 'Farewell' {
+  const route = firstRoute(state.session);
+  const isLeaving = state.farewell.outcome || state.deletionAttempt.isOpen;
+  return route === 'SignIn' && isLeaving ? 'Farewell' : route;
+}
 
 export default function AppNavigator(): ReactElement {
   const {dark, colors} = useTheme();
-  const first = useAppSelector(state => firstRoute(state.session));
+  const first = useAppSelector(openingRoute);
+  useDeletionWatch();
   const user = useAppSelector(({session}) =>
     session.signedIn ? session.user : null,
   );

@@ -3,6 +3,7 @@ import type {Audience} from '../Navigations/routes';
 import NameRow from '../Screens/Account/components/NameRow';
 import SignOutRow from '../Screens/Account/components/SignOutRow';
 import TimeZoneRow from '../Screens/Account/components/TimeZoneRow';
+import DeleteDataRow from '../Screens/Deletion/components/DeleteDataRow';
 import WarningsRow from '../Screens/Reminders/components/WarningsRow';
 import HomeAreaRow from '../Screens/Weather/components/HomeAreaRow';
 
@@ -20,4 +21,5 @@ export const accountRows: AccountRow[] = [
   {component: TimeZoneRow, audience: 'account', group: 'profile'},
   {component: WarningsRow, audience: 'driver', group: 'settings'},
   {component: SignOutRow, audience: 'account', group: 'leaving'},
+  {component: DeleteDataRow, audience: 'account', group: 'leaving'},
 ];

@@ -1,5 +1,6 @@
 import type {StackEntry} from '../Navigations/routes';
 import {authScreens} from '../Screens/Auth/routes';
+import {deletionScreens} from '../Screens/Deletion/routes';
 import {helpScreens} from '../Screens/Help/routes';
 import {onboardingScreens} from '../Screens/Onboarding/routes';
 import {payScreens} from '../Screens/Pay/routes';
@@ -14,6 +15,7 @@ import {weatherScreens} from '../Screens/Weather/routes';
 export const screens: StackEntry[] = [
   // Each area lists its own screens in its routes.ts.
   ...authScreens,
+  ...deletionScreens,
   ...helpScreens,
   ...onboardingScreens,
   ...payScreens,

@@ -1,6 +1,7 @@
 import {alerts} from '../redux/alerts';
 import {assists} from '../redux/assists';
 import {connection} from '../redux/connection';
+import {deletionAttempt, farewell} from '../redux/deletion';
 import {garage, garageActivity} from '../redux/garage';
 import {persisted} from '../redux/persisted';
 import {savedWeather} from '../redux/savedWeather';
@@ -15,6 +16,8 @@ export const slices = {
   alerts: persisted(alerts, {omit: ['permission']}),
   assists: persisted(assists),
   connection: connection.reducer,
+  deletionAttempt: persisted(deletionAttempt, {omit: ['isSending']}),
+  farewell: farewell.reducer,
   garage: persisted(garage, {storage: replicaStorage(bulkStorage)}),
   garageActivity: garageActivity.reducer,
   savedWeather: persisted(savedWeather),

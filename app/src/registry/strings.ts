@@ -2,6 +2,7 @@ import account from '../i18n/en/account.json';
 import alerts from '../i18n/en/alerts.json';
 import auth from '../i18n/en/auth.json';
 import common from '../i18n/en/common.json';
+import deletion from '../i18n/en/deletion.json';
 import emailCode from '../i18n/en/emailCode.json';
 import garage from '../i18n/en/garage.json';
 import help from '../i18n/en/help.json';
@@ -23,6 +24,7 @@ export const english = {
   alerts,
   auth,
   common,
+  deletion,
   emailCode,
   garage,
   help,
