@@ -1,5 +1,4 @@
 import {afterEach, expect, test} from 'vitest';
-import {ok} from '../server/test/support/client';
 import {testClock} from '../server/test/support/clock';
 import {
   checkBooksAndStopPlans,
@@ -18,6 +17,7 @@ import {
   seeNo,
   tap,
 } from './support/actions';
+import {openVehicle} from './support/garage';
 import {usePhones} from './support/phones';
 import {openPlan, seeMonthlyAmount} from './support/plan';
 
@@ -103,9 +103,31 @@ test("a line's new cost reaches the phone's own copy, and its rise waits for a y
   await tap(phone, 'Use the expected date');
   await tap(phone, 'Save');
   await see(phone, 'Your services now need $70.00 a month');
-  const {id, vehicle_id} = driver.intervals[1];
-  const {items} = await ok(driver.get(`/vehicles/${vehicle_id}/intervals`));
-  expect(items.find(each => each.id === id).est_cost_cents).toBe(18_000);
+
+  await tap(phone, 'Back');
+  await openTab(phone, 'Vehicles');
+  await openVehicle(phone, '2018 Honda Civic');
+  await tap(phone, /^Oil change/);
+  await see(phone, '$180.00');
+});
+
+test('a cost edited offline on the vehicle reaches the plan once it syncs', async () => {
+  const phone = await openPhone({as: await saver(server)});
+  await see(phone, '$30.00 a month covers your services');
+  await openTab(phone, 'Vehicles');
+  await openVehicle(phone, '2018 Honda Civic');
+  await tap(phone, /^Oil change/);
+  await phone.context().setOffline(true);
+  await tap(phone, /^Edit/);
+  await phone.getByLabel(/^Estimated cost/).fill('90');
+  await tap(phone, /^Save/);
+  await see(phone, '$90.00');
+  await tap(phone, 'Back');
+  await tap(phone, 'Back');
+  await openTab(phone, 'Home');
+
+  await phone.context().setOffline(false);
+  await see(phone, '$40.00 a month covers your services');
 });
 
 test('with no services and no card, the plan says what to do', async () => {
