@@ -20,7 +20,7 @@ const run = (program, args) =>
 const megabytes = file => `${(statSync(file).size / 1e6).toFixed(2)} MB`;
 
 for (const platform of ['android', 'ios']) {
-  const folder = path.join(appFolder, 'build', platform);
+  const folder = path.join(appFolder, 'dist', platform);
   const script = path.join(folder, 'index.jsbundle');
   const bytecode = path.join(folder, 'index.hbc');
   mkdirSync(folder, {recursive: true});
