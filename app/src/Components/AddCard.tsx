@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {radius, space} from '../constant/theme';
 import {themedStyles} from '../context/theme';
+import Column from './Column';
 import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
@@ -22,31 +23,31 @@ export default function AddCard({
 }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable
-      aria-label={label}
-      accessibilityHint={hint}
-      disabled={disabled}
-      onPress={onPress}
-      style={[styles.card, disabled && styles.disabled]}>
-      <Row gap={8}>
-        <Icon name="add-circle-outline" size={22} tone="blue" />
-        <Text variant="strong" tone="blue" style={styles.label}>
-          {label}
-        </Text>
-      </Row>
+    <Column gap={6}>
+      <Touchable
+        aria-label={label}
+        disabled={disabled}
+        onPress={onPress}
+        style={[styles.card, disabled && styles.disabled]}>
+        <Row gap={8}>
+          <Icon name="add-circle-outline" size={22} tone="blue" />
+          <Text variant="strong" tone="blue" style={styles.label}>
+            {label}
+          </Text>
+        </Row>
+      </Touchable>
       {hint ? (
-        <Text variant="meta" tone="blue" center>
+        <Text variant="meta" center>
           {hint}
         </Text>
       ) : null}
-    </Touchable>
+    </Column>
   );
 }
 
 const useStyles = themedStyles(({colors, tints, dark}) => ({
   card: {
     alignItems: 'center',
-    gap: 4,
     padding: space.card,
     borderRadius: radius.card,
     borderWidth: 1,
