@@ -2,6 +2,7 @@ import type {StackEntry} from '../Navigations/routes';
 import {authScreens} from '../Screens/Auth/routes';
 import {deletionScreens} from '../Screens/Deletion/routes';
 import {helpScreens} from '../Screens/Help/routes';
+import {historyScreens} from '../Screens/History/routes';
 import {onboardingScreens} from '../Screens/Onboarding/routes';
 import {payScreens} from '../Screens/Pay/routes';
 import {planScreens} from '../Screens/Plan/routes';
@@ -17,6 +18,7 @@ export const screens: StackEntry[] = [
   ...authScreens,
   ...deletionScreens,
   ...helpScreens,
+  ...historyScreens,
   ...onboardingScreens,
   ...payScreens,
   ...planScreens,

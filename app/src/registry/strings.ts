@@ -6,6 +6,7 @@ import deletion from '../i18n/en/deletion.json';
 import emailCode from '../i18n/en/emailCode.json';
 import garage from '../i18n/en/garage.json';
 import help from '../i18n/en/help.json';
+import history from '../i18n/en/history.json';
 import intervals from '../i18n/en/intervals.json';
 import mileage from '../i18n/en/mileage.json';
 import pay from '../i18n/en/pay.json';
@@ -28,6 +29,7 @@ export const english = {
   emailCode,
   garage,
   help,
+  history,
   intervals,
   mileage,
   pay,

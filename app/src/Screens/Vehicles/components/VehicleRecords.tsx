@@ -4,6 +4,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Group from '../../../Components/Group';
 import ListRow from '../../../Components/ListRow';
+import HistoryRows from '../../History/components/HistoryRows';
 import ReadingSheet from './ReadingSheet';
 
 /** The rarer things to do with a vehicle's records. */
@@ -32,6 +33,7 @@ export default function VehicleRecords({
           onPress={() => setSwapping(true)}
         />
       </Group>
+      <HistoryRows vehicle={vehicle.record} />
       {swapping && (
         <ReadingSheet
           isSwap
