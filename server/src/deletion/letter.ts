@@ -6,7 +6,7 @@ import type {DeletionRow} from './tables';
 
 const SENTENCES: Record<keyof DeletionMoney, (amount: string) => string> = {
   refunded_cents: amount =>
-    `We refunded ${amount} to the card that it came from. Your bank may take up to 10 working days to show it.`,
+    `We refunded ${amount} to the card that it came from. Your bank may take several days to show it.`,
   on_its_way_cents: amount =>
     `${amount} is on its way to your card. We will write again when that is confirmed or refused.`,
   owed_cents: amount =>

@@ -1,3 +1,4 @@
+import {readFile, rm} from 'node:fs/promises';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '@vms/core/duration';
 import {REFUND_WINDOW_MS} from '@vms/core/payCode';
 import {afterEach, expect, test} from 'vitest';
@@ -230,6 +231,15 @@ test("a shop's later refund is owed, and the person is told", async () => {
   expect(mail.lettersTo(driver).at(-1)).toContain('We owe you $15.00');
   await settle(driver, '15');
   expect(await contactOf(server, driver)).toBeNull();
+
+  const {saved_to} = await server.operator('statements driver', {
+    account: driver.id,
+    out: 'unused.csv',
+  });
+  const statement = await readFile(saved_to, 'utf8');
+  await rm(saved_to);
+  expect(statement).toMatch(/card_refund,.*Account deleted,-55\.00,0\.00/);
+  expect(statement).toMatch(/manual_refund,.*CHQ-1,-15\.00,0\.00/);
 });
 
 test('the purge waits for the last refund window, and a refund after it is still listed', async () => {
