@@ -78,6 +78,7 @@ describe('a file as it was saved', () => {
       /odometer column/,
     ],
     ['an endless row', csv(HEADER, '"a"b'.repeat(100_000)), /Line 2 runs past/],
+    ['nothing at all', '', /empty/],
     ['no rows', csv(HEADER), /no rows/],
     [
       'a workbook',

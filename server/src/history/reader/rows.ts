@@ -25,6 +25,7 @@ export function unreadable(message: string): Refusal {
 }
 
 function decode(bytes: Uint8Array): string {
+  if (bytes.length === 0) throw unreadable('The file is empty.');
   const {encoding} = chardet.detect(bytes, {
     maxBytes: bytes.length,
     encodingEra: chardet.EncodingEra.MODERN_WEB,
