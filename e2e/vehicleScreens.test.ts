@@ -107,6 +107,7 @@ test.for([
     await visit(/^Brake pads/, 'Last done', 'interval');
     await visit('Mark done', 'What was done?', 'mark-done');
     await tap(phone, 'Log mileage');
+    await phone.locator('[aria-label=Odometer]:focus').waitFor();
     await fillIn(phone, {Odometer: '56900'});
     await see(phone, /^That is far more/);
     await check('log');

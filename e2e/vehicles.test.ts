@@ -126,7 +126,8 @@ test('a typo is questioned, and correcting it withdraws its false reminder', asy
 
   await tryReading(phone, '154754');
   await tap(phone, 'Correct the 301,464 mi reading');
-  await see(phone, 'Correct reading');
+  // The sheet beneath holds the focus until this one has risen.
+  await button(phone, 'Delete reading').click({trial: true});
   await fillIn(phone, {Odometer: '154700'});
   await tap(phone, 'Save reading');
   await seeNo(phone, 'Correct reading');
