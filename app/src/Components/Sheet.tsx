@@ -35,6 +35,8 @@ interface Props {
 }
 
 const SLIDE = {duration: 250};
+/** No open sheet is shorter than its handle and title. */
+const LEAST_HEIGHT = 80;
 
 // The library's own background and handle announce themselves as sliders.
 function Background({style}: BottomSheetBackgroundProps): ReactElement {
@@ -71,6 +73,14 @@ export default function Sheet({
     return () => clearTimeout(timer);
   }, [windowHeight, contentHeight]);
 
+  // The library also reports "closed" when the content resizes as it moves. Only a sheet that is down has been closed.
+  const topInset = insets.top + 16;
+  function onSettled(index: number, top: number): void {
+    if (index === 0) onOpened?.();
+    else if (!dirty && windowHeight - topInset - top < LEAST_HEIGHT) onClose();
+    else sheet.current?.snapToIndex(0);
+  }
+
   return (
     <Overlay visible={visible} label={title} onDismiss={dismiss}>
       <BottomSheet
@@ -79,14 +89,13 @@ export default function Sheet({
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
-        topInset={insets.top + 16}
+        topInset={topInset}
         enablePanDownToClose={!dirty}
         enableContentPanningGesture={false}
         keyboardBlurBehavior="restore"
         backgroundComponent={Background}
         handleComponent={Handle}
-        onChange={index => index === 0 && onOpened?.()}
-        onClose={onClose}>
+        onChange={onSettled}>
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <Column
             gap={16}
