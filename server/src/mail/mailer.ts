@@ -1,5 +1,4 @@
 import {SECOND_MS} from '@vms/core/duration';
-import {createTransport} from 'nodemailer';
 import type {Settings} from '../settings';
 
 export interface Mail {
@@ -20,7 +19,8 @@ const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]'];
 /** For test money with no mail server. Live mode does not start without one. */
 const consoleMailer: Mailer = {
   async send({to, subject}) {
-    console.log(`Mail to ${to}: ${subject}`);
+    // Standard output is for a command's result, which a script may be parsing.
+    console.error(`Mail to ${to}: ${subject}`);
   },
 };
 
@@ -35,16 +35,18 @@ export function mailerFor({
   VMS_MODE,
 }: Settings): Mailer {
   if (!SMTP_URL) return consoleMailer;
-  const transport = createTransport({
+  const options = {
     url: SMTP_URL,
     requireTLS: needsTls(SMTP_URL, VMS_MODE),
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
-  });
+  };
   return {
     async send({to, ...content}) {
-      await transport
+      // Loaded late, since most operator commands send no mail.
+      const {createTransport} = await import('nodemailer');
+      await createTransport(options)
         .sendMail({
           from: {name: SENDER_NAME, address: MAIL_FROM},
           // A plain string would be read as a list of addresses.

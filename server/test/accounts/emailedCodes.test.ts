@@ -183,7 +183,7 @@ test('proving the address while signed in keeps that sign-in and the password', 
 });
 
 test('with no mail server, the code is printed on the console', async () => {
-  const print = vi.spyOn(console, 'log').mockImplementation(() => {});
+  const print = vi.spyOn(console, 'error').mockImplementation(() => {});
   const mail = {to: 'driver@example.com', subject: '123456 is your code'};
   await mailerFor(readSettings({})).send(mail);
   expect(print.mock.calls).toEqual([
