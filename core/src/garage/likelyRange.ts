@@ -14,7 +14,7 @@ export interface LikelyRange {
 /** How many past stretches are timed, however long the history is. */
 const STRETCHES = 48;
 /** Older driving says little about this year's. */
-const MEMORY_DAYS = 3 * 365;
+export const MEMORY_DAYS = 3 * 365;
 /** Four times in five, a normal variable is within this many deviations of its mean. */
 const FOUR_IN_FIVE = 1.28;
 

@@ -6,10 +6,11 @@ import {carryOn} from './carryOn';
 
 /** Every deletion, with its account's `balance_cents`. */
 export const deletionsWithBalances = sql`(
-  select deletions.*, coalesce(wallets.balance_cents, shops.balance_cents) as balance_cents
+  select *, case role
+    when 'driver' then (select balance_cents from wallets where user_id = deletions.user_id)
+    else (select balance_cents from (${shopBalances}) as shops where id = deletions.user_id)
+  end as balance_cents
   from deletions
-  left join wallets using (user_id)
-  left join (${shopBalances}) as shops on shops.id = user_id
 ) as deletions`;
 
 export const finishDeletions: Job = {

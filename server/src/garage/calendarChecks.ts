@@ -1,5 +1,6 @@
 import {dayInZone} from '@vms/core/calendar';
 import type {Job} from '../jobs/job';
+import {sweep} from '../lib/sweep';
 import type {Services} from '../services';
 import type {Driver} from './records';
 import {GarageWriter} from './writer';
@@ -42,10 +43,10 @@ export const sendDateReminders: Job = {
       .where('check_at', '<=', services.clock.now())
       .where('users.deleted_at', 'is', null)
       .execute();
-    for (const driver of drivers) {
-      await catchUpReminders(services, driver).catch((err: unknown) =>
+    await sweep(drivers, driver =>
+      catchUpReminders(services, driver).catch((err: unknown) =>
         services.log.error({err, user_id: driver.id}, 'date reminders failed'),
-      );
-    }
+      ),
+    );
   },
 };

@@ -30,6 +30,21 @@ const FRAME = `
   union all select record from garage_records
     where vehicle_id = $2 and user_id = $1 and (kind = 'interval' or is_swap)`;
 
+/** Walks back through the services, and stops once each interval's last one is found. Its first row is empty. */
+const LAST_SERVICES = `last_services (record, day, odometer_mi, id, sought) as (
+  select null::jsonb, 'infinity'::date, 0, $2::uuid,
+    array(select record->>'id' from frame where record->>'kind' = 'interval')
+  union all
+  select older.*,
+    array(select unnest(sought) except select jsonb_array_elements_text(older.record->'interval_ids'))
+  from last_services as newer, lateral (
+    select record, day, odometer_mi, id from garage_records
+    where vehicle_id = $2 and user_id = $1 and kind = 'service'
+      and (day, odometer_mi, id) < (newer.day, newer.odometer_mi, newer.id)
+      and record->'interval_ids' ?| sought
+    ${NEWEST_FIRST} limit 1) as older
+  where cardinality(sought) > 0)`;
+
 // Of the history, `summarize` reads only each interval's last service, the latest reading,
 // and the readings on each side of the days that it counts from. One statement gives one snapshot.
 const selectForSummary = prepared<
@@ -37,19 +52,15 @@ const selectForSummary = prepared<
   [userId: string, vehicleId: string, windowStart: Day]
 >(
   'garage_summary',
-  `with frame as (${FRAME}),
-   last_services as (
-     select distinct on (interval_id) record, day, odometer_mi
-     from garage_records, jsonb_array_elements_text(record->'interval_ids') as interval_id
-     where vehicle_id = $2 and user_id = $1 and kind = 'service'
-     order by interval_id, day desc, odometer_mi desc, id desc),
+  `with recursive frame as (${FRAME}),
+   ${LAST_SERVICES},
    starts as (
      select $3::date as start
      union select (record->>'added_on')::date from frame
        where record->>'kind' = 'interval' and record->>'last_done_mi' is null
      union select day from last_services where odometer_mi < 0)
    select record from frame
-   union all select record from last_services
+   union all select record from last_services where record is not null
    union all (select record from ${READINGS} ${NEWEST_FIRST} limit 1)
    union all select record from starts, lateral (
      (select record from ${READINGS} and day < start ${NEWEST_FIRST} limit 1)

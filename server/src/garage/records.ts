@@ -1,4 +1,5 @@
 import type {Day} from '@vms/core/calendar';
+import {MEMORY_DAYS, type MileagePoint} from '@vms/core/garage/likelyRange';
 import {withReadings} from '@vms/core/garage/readingLog';
 import {
   readingOf,
@@ -98,6 +99,26 @@ export async function readLogAround(
     [],
     rows.flatMap(({record}) => readingOf(record) ?? []),
   );
+}
+
+const selectRecentPoints = prepared<
+  MileagePoint,
+  [userId: string, vehicleId: string]
+>(
+  'garage_recent_points',
+  `with horizon as (select max(day) - ${MEMORY_DAYS} as start from ${READINGS})
+   select day, odometer_mi as miles from ${READINGS}
+     and day >= coalesce((select max(day) from ${READINGS} and day < (select start from horizon)), '-infinity')
+   ${OLDEST_FIRST}`,
+);
+
+/** As much of the log as a likely range is drawn from, oldest first. */
+export function readRecentPoints(
+  db: Db,
+  userId: string,
+  vehicleId: string,
+): Promise<MileagePoint[]> {
+  return selectRecentPoints(db, userId, vehicleId);
 }
 
 function rowOf(record: Change, version: number): Omit<RecordRow, 'user_id'> {

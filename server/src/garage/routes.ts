@@ -2,14 +2,14 @@ import {DONE} from '@vms/core/api/fields';
 import * as api from '@vms/core/api/garage';
 import {syncGarage} from '@vms/core/api/sync';
 import type {IntervalStatus} from '@vms/core/garage/due';
-import {likelyDueRange, mileagePoints} from '@vms/core/garage/farDates';
+import {likelyDueRange} from '@vms/core/garage/farDates';
 import {DEFAULT_PREFERENCES, type Change} from '@vms/core/garage/records';
 import type {Router} from '../http/router';
 import type {Services} from '../services';
 import {DriverGarage} from './driverGarage';
 import {pageOfHistory, pageOfShortList} from './lists';
-import {loadVehicles, loadWholeVehicle} from './loadVehicle';
-import {findRecord} from './records';
+import {loadVehicles} from './loadVehicle';
+import {findRecord, readRecentPoints} from './records';
 import {sync} from './sync';
 import {
   intervalView,
@@ -117,12 +117,11 @@ function intervalRoutes(router: Router, services: Services): void {
   router.on(api.readForecast, async ({caller, params: {id}}) => {
     const garage = new DriverGarage(services, caller);
     const status = await statusOf(garage, await garage.record(id));
-    const whole = await loadWholeVehicle(
+    const points = await readRecentPoints(
       services.db,
       caller.id,
       status.vehicle_id,
     );
-    const points = mileagePoints(whole?.vehicle.months ?? []);
     return {
       estimated_due_on: status.estimated_due_on,
       likely_range: likelyDueRange(status, points, garage.today),

@@ -22,6 +22,7 @@ export const operatorSchema = `
     created_at timestamptz not null
   );
   create index on audit_log (created_at, id);
+  create index on audit_log (subject_id);
 
   create trigger append_only before update or delete or truncate on audit_log
     for each statement execute function refuse_change();
