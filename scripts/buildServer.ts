@@ -1,15 +1,22 @@
+import {copyFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {build} from 'esbuild';
 
 const ROOT = join(import.meta.dirname, '..');
+const OUT = join(ROOT, 'dist/server');
+const KYSELY = join(ROOT, 'node_modules/kysely');
 
 /** Compiles the server and core to plain JavaScript, and returns the path of `vms`. */
 export async function buildServer(): Promise<string> {
   await build({
     absWorkingDir: ROOT,
     entryPoints: {vms: 'server/src/main.ts'},
-    outdir: 'dist/server',
-    alias: {'@vms/core': './core/src'},
+    outdir: OUT,
+    alias: {
+      '@vms/core': './core/src',
+      // Loading its hundreds of files one by one would be a third of a command's time.
+      kysely: join(KYSELY, 'dist/esm/index.js'),
+    },
     bundle: true,
     splitting: true,
     packages: 'external',
@@ -17,5 +24,6 @@ export async function buildServer(): Promise<string> {
     format: 'esm',
     target: 'node20',
   });
-  return join(ROOT, 'dist/server/vms.js');
+  await copyFile(join(KYSELY, 'LICENSE'), join(OUT, 'kysely.LICENSE'));
+  return join(OUT, 'vms.js');
 }

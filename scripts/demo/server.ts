@@ -3,7 +3,7 @@ import {join} from 'node:path';
 import {transform} from 'esbuild';
 import type {FastifyInstance} from 'fastify';
 import {systemClock} from '../../server/src/clock';
-import {PAGE_HEADERS} from '../../server/src/http/preview';
+import {PAGE_HEADERS} from '../../server/src/http/pageHeaders';
 import {serve, type RunningServer} from '../../server/src/serve';
 import {readSettings} from '../../server/src/settings';
 import {seedSamples, signInSamples} from './sampleAccounts';

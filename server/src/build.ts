@@ -1,25 +1,13 @@
-import {checkHealth} from '@vms/core/api/health';
-import Fastify, {LogController, type FastifyBaseLogger} from 'fastify';
-import {callerFinder} from './accounts/sessions';
 import {adaptersFor, type Adapters} from './adapters';
 import type {Clock} from './clock';
 import {checkInstallation, migrate} from './database/migrate';
 import {queryBuilderOn} from './database/open';
-import {queryPool, type SqlPool} from './database/pool';
-import {answerError, routeOf} from './http/errors';
-import {registerBodyParsers} from './http/input';
-import {openApiDocument} from './http/openApi';
-import {servePreview} from './http/preview';
-import {notFound} from './http/refusal';
-import {Router} from './http/router';
+import type {SqlPool} from './database/pool';
 import {createVault} from './lib/vault';
 import type {Log} from './log';
 import type {Services} from './services';
 import type {Settings} from './settings';
 import {subjects} from './subjects';
-
-const MAX_BODY_BYTES = 16 * 1024;
-const REQUEST_TIMEOUT_MS = 60_000;
 
 export interface Parts {
   settings: Settings;
@@ -49,54 +37,4 @@ export async function buildServices({
     isTestMoney: settings.VMS_MODE === 'test',
   };
   return {...base, ...adaptersFor(base), ...adapters};
-}
-
-export async function buildApi(services: Services): Promise<Router> {
-  const {settings, log, pool} = services;
-  const http = Fastify({
-    loggerInstance: log.child(
-      {},
-      {level: log.isLevelEnabled('warn') ? 'warn' : log.level},
-    ) as FastifyBaseLogger,
-    childLoggerFactory: logger => logger,
-    logController: new LogController({disableRequestLogging: true}),
-    bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: REQUEST_TIMEOUT_MS,
-    trustProxy: settings.TRUSTED_PROXIES,
-    frameworkErrors: answerError,
-    // Requests on open connections are served to the end, and those connections then closed.
-    return503OnClosing: false,
-  });
-  http.setErrorHandler(answerError);
-  http.setNotFoundHandler((request, reply) =>
-    answerError(notFound(), request, reply),
-  );
-  registerBodyParsers(http);
-  if (log.isLevelEnabled('debug')) {
-    http.addHook('onResponse', async (request, {statusCode, elapsedTime}) => {
-      log.debug(
-        {
-          route: routeOf(request),
-          status: statusCode,
-          elapsed_ms: elapsedTime,
-        },
-        'request',
-      );
-    });
-  }
-
-  const router = new Router(http, callerFinder(services));
-  router.on(checkHealth, async () => {
-    await queryPool(pool, 'select 1');
-    return {status: 'ok' as const, test_money: services.isTestMoney};
-  });
-  for (const subject of subjects) subject.routes?.(router, services);
-
-  let document: unknown;
-  http.get(
-    '/openapi.json',
-    async () => (document ??= openApiDocument(router.endpoints)),
-  );
-  await servePreview(http);
-  return router;
 }

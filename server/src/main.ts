@@ -2,7 +2,6 @@
 import {Command} from 'commander';
 import {reportFailure, stopOnSignal} from './lib/lifecycle';
 import {addOperatorCommands} from './operator/commandLine';
-import {serve} from './serve';
 import {readSettings} from './settings';
 import {commands} from './subjects';
 
@@ -14,6 +13,8 @@ program
   .command('serve')
   .description('Run the API and the browser preview')
   .action(async () => {
+    // Loaded late, so that operator commands start without the web server.
+    const {serve} = await import('./serve');
     const server = await serve(readSettings(process.env));
     stopOnSignal(server);
     const money = server.services.isTestMoney ? 'test money' : 'live money';

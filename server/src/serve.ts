@@ -1,7 +1,8 @@
 import type {FastifyInstance} from 'fastify';
-import {buildApi, buildServices, type Parts} from './build';
+import {buildServices, type Parts} from './build';
 import {systemClock} from './clock';
 import {openPool} from './database/open';
+import {buildApi} from './http/api';
 import {drain, listen} from './http/listen';
 import {scheduleJobs} from './jobs/schedule';
 import {createLog} from './log';

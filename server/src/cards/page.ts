@@ -1,5 +1,5 @@
 import type {FastifyReply} from 'fastify';
-import {PAGE_HEADERS} from '../http/preview';
+import {PAGE_HEADERS} from '../http/pageHeaders';
 
 /** A small page for the phone's browser. `title` and `content` are HTML, never a user's text. */
 export function sendPage(

@@ -7,7 +7,6 @@ import type {Router} from '../http/router';
 import type {Services} from '../services';
 import type {Subject} from '../subject';
 import {exportCsv} from './exportCsv';
-import {importFile} from './importFile';
 
 const LARGE_FILE_BYTES = 256 * 1024;
 const MAX_LARGE_FILES_WAITING = 8;
@@ -33,6 +32,8 @@ function historyRoutes(router: Router, services: Services): void {
 
   router.on(importHistory, async ({caller, params, query, body}) => {
     await files.spend(caller.id);
+    // Loaded late, since its tables of encodings slow every start.
+    const {importFile} = await import('./importFile');
     const job = () => importFile(services, caller, params.id, body, query);
     return body.length > LARGE_FILE_BYTES ? queued(job) : job();
   });

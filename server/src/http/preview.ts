@@ -1,21 +1,7 @@
 import fastifyStatic from '@fastify/static';
 import type {FastifyInstance} from 'fastify';
 import {previewDir} from '../paths';
-
-export const PAGE_HEADERS = {
-  'content-security-policy': [
-    "default-src 'self'",
-    "script-src 'self' 'wasm-unsafe-eval'",
-    "style-src 'self' 'unsafe-inline'",
-    "img-src 'self' data: blob:",
-    "font-src 'self' data:",
-    "frame-ancestors 'self'",
-    "base-uri 'none'",
-    "form-action 'self'",
-  ].join('; '),
-  'referrer-policy': 'no-referrer',
-  'x-content-type-options': 'nosniff',
-};
+import {PAGE_HEADERS} from './pageHeaders';
 
 /** The app's screens, built for a browser. */
 export async function servePreview(http: FastifyInstance): Promise<void> {

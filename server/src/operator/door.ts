@@ -1,7 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import {readFile, rm, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
-import Fastify from 'fastify';
 import {PlainError} from '../lib/plainError';
 import {idOfSecret} from '../lib/secrets';
 import type {Services} from '../services';
@@ -34,6 +33,8 @@ export async function openOperatorDoor(
 ): Promise<() => Promise<void>> {
   const {settings, log} = services;
   const secret = randomBytes(32).toString('hex');
+  // Loaded late, since a command that only knocks has no use for it.
+  const {default: Fastify} = await import('fastify');
   const door = Fastify({forceCloseConnections: 'idle'});
 
   door.post<{Body: Knock}>(

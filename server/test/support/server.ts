@@ -1,5 +1,6 @@
 import {afterAll, beforeAll} from 'vitest';
-import {buildApi, buildServices} from '../../src/build';
+import {buildServices} from '../../src/build';
+import {buildApi} from '../../src/http/api';
 import {openPool} from '../../src/database/open';
 import {createLog} from '../../src/log';
 import {runCommand} from '../../src/operator/command';
