@@ -139,6 +139,31 @@ test('a typo is questioned, and correcting it withdraws its false reminder', asy
   expect(await car.notices()).toEqual([]);
 });
 
+test('the sheet stays open when its warning comes and goes while it settles', async () => {
+  const phone = await openPhone({as: (await addCar(server, 30_000)).owner});
+  // A sheet settles again half a second after it resizes, so the typing sweeps across that moment.
+  for (let pause = 440; pause <= 620; pause += 20) {
+    await tap(phone, /^Log mileage/);
+    await field(phone, 'Odometer').evaluate(async (input, pauseMs) => {
+      for (const [index, miles] of [
+        '34000',
+        '30001',
+        '34000',
+        '30001',
+      ].entries()) {
+        input.focus();
+        input.select();
+        document.execCommand('insertText', false, miles);
+        await new Promise(next =>
+          index === 0 ? setTimeout(next, pauseMs) : requestAnimationFrame(next),
+        );
+      }
+    }, pause);
+    await tap(phone, 'Close');
+    await tap(phone, 'Discard');
+  }
+});
+
 test('readings are back-dated and deleted, and a replaced odometer carries on', async () => {
   const car = await addCar(server, 199_000, {logged_at: daysAgo(30)});
   await car.log(199_900, {logged_at: daysAgo(3)});

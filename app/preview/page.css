@@ -43,3 +43,8 @@ input:not([type='checkbox']),
 textarea {
   outline: none;
 }
+
+/* A browser scrolls even hidden overflow to reach the focus, which would lift a rising sheet out of line. */
+[aria-modal] [style*='overflow: hidden'] {
+  overflow: clip !important;
+}

@@ -62,7 +62,9 @@ function Line({readings, first, last}: LineProps): ReactElement {
             width={plotWidth}
             height={HEIGHT}
             initialSpacing={INSET}
-            endSpacing={0}
+            // The fill ends where this even spacing would, whatever each point's own is.
+            spacing={(plotWidth - 2 * INSET) / (data.length - 1)}
+            endSpacing={INSET}
             maxValue={step * sections}
             noOfSections={sections}
             yAxisLabelTexts={Array.from({length: sections + 1}, (_, line) =>
