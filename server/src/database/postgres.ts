@@ -14,6 +14,12 @@ import {preparedName} from './prepared';
 // Connection faults, exhausted resources, shutdowns, and a primary that became a standby.
 const OUTAGE_STATES = /^(08|53|57|25006)/;
 
+/**
+ * Prepared statements take milliseconds, and many requests wait behind each. A
+ * connection that went silent, as in a failover, would hold them until TCP gave up.
+ */
+const PREPARED_LIMIT_MS = 12_000;
+
 function asOutage(error: unknown): DatabaseUnavailable {
   const {message, code} = error as NodeJS.ErrnoException;
   return new DatabaseUnavailable(message || code);
@@ -55,9 +61,12 @@ export function connectToPostgres(url: string, log: Log): SqlPool {
           // Statements started in the same tick leave in one packet.
           socket.cork();
           process.nextTick(() => socket.uncork());
+          const name = preparedName(text);
+          const giveUp =
+            name && setTimeout(() => socket.destroy(), PREPARED_LIMIT_MS);
           try {
             const result = await client.query({
-              name: preparedName(text),
+              name,
               text,
               values: values as unknown[],
             });
@@ -65,6 +74,8 @@ export function connectToPostgres(url: string, log: Log): SqlPool {
           } catch (error) {
             isLost ||= isOutage(error);
             throw isLost ? asOutage(error) : error;
+          } finally {
+            clearTimeout(giveUp);
           }
         },
         release: isBroken => client.release(isBroken || isLost),
