@@ -49,13 +49,16 @@ const settingsSchema = Joi.object<Settings>({
     then: url('https').required(),
     otherwise: webUrl,
   }),
-  TRUSTED_PROXIES: Joi.string().custom((list: string, helpers) =>
-    list.split(',').some(range => addressRange.validate(range.trim()).error)
-      ? helpers.message({
-          custom:
-            '{{#label}} must list IP addresses or ranges, with commas between',
-        })
-      : list,
+  // HTTPS needs a proxy. Unless it is trusted, all clients share one sign-in limit.
+  TRUSTED_PROXIES: neededWhenLive(
+    Joi.string().custom((list: string, helpers) =>
+      list.split(',').some(range => addressRange.validate(range.trim()).error)
+        ? helpers.message({
+            custom:
+              '{{#label}} must list IP addresses or ranges, with commas between',
+          })
+        : list,
+    ),
   ),
   ENCRYPTION_KEY: neededWhenLive(
     Joi.string().pattern(/^[0-9a-f]{64}$/i, '64-digit hexadecimal key'),

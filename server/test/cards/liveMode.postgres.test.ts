@@ -11,6 +11,7 @@ const mailbox = await startMailbox();
 const LIVE = {
   VMS_MODE: 'live',
   PUBLIC_URL: 'https://savings.example.com',
+  TRUSTED_PROXIES: '127.0.0.1',
   ENCRYPTION_KEY: 'ab'.repeat(32),
   ...mailbox.env,
 };
@@ -34,6 +35,7 @@ test.each([
   'CARD_SWITCH_URL',
   'CARD_SWITCH_API_KEY',
   'PUBLIC_URL',
+  'TRUSTED_PROXIES',
   'ENCRYPTION_KEY',
   'SMTP_URL',
   'MAIL_FROM',
