@@ -1,13 +1,13 @@
 import {sql} from 'kysely';
 import type {Db} from '../database/tables';
 import {lockGarage} from '../garage/writer';
+import {ERASED_SERVICE} from '../payments/tables';
 import type {Account} from './account';
 import {PARTY_COLUMN} from './blockers';
 
 // What other people's records say about someone who is deleted.
 
 export const CLOSED_SHOP = 'Closed shop';
-const UNNAMED_SERVICE = 'Service';
 const REMOVED_REASON = 'Removed when an account was deleted';
 
 /** Lower case, with no accents or punctuation, and a space around every word. */
@@ -48,7 +48,7 @@ export async function unnamePayments(
     .filter(words => names.some(name => spaced(words).includes(name)));
   await tx
     .updateTable('payments')
-    .set({service_type: UNNAMED_SERVICE})
+    .set({service_type: ERASED_SERVICE})
     .where(PARTY_COLUMN[role], '=', user_id)
     .where(sql<boolean>`service_type = any(${naming}::text[])`)
     .execute();

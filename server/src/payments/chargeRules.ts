@@ -4,7 +4,7 @@ import {MAX_CHARGE_CENTS} from '@vms/core/money';
 import {v7 as uuidv7} from 'uuid';
 import type {Caller} from '../accounts/sessions';
 import type {LockedToken} from './lockedTokens';
-import type {PaymentRow} from './tables';
+import {ERASED_SERVICE, type PaymentRow} from './tables';
 import {tokenRefusal} from './tokenRules';
 
 export interface ChargeRequest extends Omit<Charge, 'nonce'> {
@@ -39,7 +39,7 @@ function isSameSale(
 ): boolean {
   return (
     paid.amount_cents === request.amount_cents &&
-    paid.service_type === request.service_type &&
+    [request.service_type, ERASED_SERVICE].includes(paid.service_type) &&
     // A code that is no longer on record cannot contradict the key.
     (!token || token.driver_id === paid.driver_id)
   );

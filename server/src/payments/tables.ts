@@ -14,6 +14,9 @@ export interface PayTokenRow {
   payment_id: string | null;
 }
 
+/** Replaces a description that named a deleted account. */
+export const ERASED_SERVICE = 'Service (details erased)';
+
 export interface PaymentRow {
   id: string;
   driver_id: string;
