@@ -4,16 +4,14 @@ import {
   startCardSetup,
   topUp,
 } from '@vms/core/api/wallet';
-import {sumCents} from '@vms/core/money';
-import {pendingCharges} from '../cards/cardCharges';
 import {openCardPage, savedCard} from '../cards/savedCard';
 import {processRateLimit} from '../http/rateLimit';
 import type {Router} from '../http/router';
-import {walletBalance} from '../ledger/wallets';
 import type {Services} from '../services';
 import type {Subject} from '../subject';
 import {collectCardNews} from './cardNews';
 import {fromProcessor, requireProvedEmail} from './guards';
+import {walletMoney} from './money';
 import {topUpWallet} from './topUp';
 import {walletTransactions} from './transactions';
 
@@ -29,12 +27,7 @@ function walletRoutes(router: Router, services: Services): void {
     await collectCardNews(services, caller.id);
     const card = await savedCard(db, caller.id);
     return {
-      balance_cents: await walletBalance(db, caller.id),
-      pending_cents: sumCents(
-        (await pendingCharges(services, caller.id)).map(
-          charge => charge.amount_cents,
-        ),
-      ),
+      ...(await walletMoney(db, caller.id)),
       card: card ? {label: card.label} : null,
       test_money: isTestMoney,
     };
