@@ -67,7 +67,8 @@ export interface Plan extends AgreedAmount {
 }
 
 export interface PlanChange {
-  monthly_cents?: number;
+  /** Null only while the plan has no amount. */
+  monthly_cents?: number | null;
   /** Left out, an amount equal to `computed_cents` confirms it and any other overrides it. */
   is_override?: boolean;
   contribution_day?: number;
@@ -129,6 +130,10 @@ export const readPlan = endpoint({
   reply: plan,
 });
 
+/** Ignored, so that a plan can be sent back as it was read. */
+const READ_ONLY_FIELDS =
+  /^(id|user_id|card_ref|computed_cents|next_charge|this_month|lines)$/;
+
 export const changePlan = endpoint({
   method: 'PUT',
   path: '/plan',
@@ -143,11 +148,14 @@ export const changePlan = endpoint({
         'number.min': OVERRIDE_TOO_SMALL,
         'number.max': AMOUNT_TOO_LARGE,
       })
+      .allow(null)
       .optional(),
     is_override: Joi.boolean().optional(),
     contribution_day: contributionDay.optional(),
     status: oneOf(PLAN_STATUSES).optional(),
-  }).with('is_override', 'monthly_cents'),
+  })
+    .with('is_override', 'monthly_cents')
+    .pattern(READ_ONLY_FIELDS, Joi.any().strip()),
   reply: plan,
   refusals: [
     planRefusals.amount_changed,

@@ -39,17 +39,22 @@ export function bookOutcome(
     );
 }
 
-/** Looks a charge up. Only a pending one that the processor never received is sent, under the same id. */
+/** Looks a charge up. One that the processor never received is sent under the same id, if it is still wanted. */
 export async function askAbout(
-  {cards}: Services,
+  {db, clock, cards}: Services,
   charge: CardChargeRow,
 ): Promise<ChargeOutcome> {
   const request = requestFor(charge);
   const known = await cards.readCharge(request);
   if (known) return known;
-  return charge.status === 'pending'
-    ? cards.charge(request)
-    : {status: charge.status};
+  // Read again, since a sweep's list can be minutes old.
+  const wanted = await db
+    .selectFrom('card_charges')
+    .select('id')
+    .where(row => row.and({id: charge.id, status: 'pending'}))
+    .where('send_until', '>', clock.now())
+    .executeTakeFirst();
+  return wanted ? cards.charge(request) : {status: 'failed'};
 }
 
 /** Books how a saved charge stands now. With no answer it stays as it is, to be asked about again. */

@@ -13,7 +13,12 @@ const LATE_SUCCESS_WINDOW_MS = 7 * DAY_MS;
 
 type NewCharge = Pick<
   CardChargeRow,
-  'user_id' | 'kind' | 'amount_cents' | 'card_ref' | 'idempotency_key'
+  | 'user_id'
+  | 'kind'
+  | 'amount_cents'
+  | 'card_ref'
+  | 'idempotency_key'
+  | 'send_until'
 >;
 
 /** Saves a charge before the processor hears of it, so that a crash cannot lose or repeat it. */
@@ -33,6 +38,21 @@ export function saveCharge(
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/**
+ * Stops a driver's pending charges from being sent. Those that the processor
+ * already has still settle. The wallet must be locked.
+ */
+export async function withdrawUnsentCharges(
+  tx: Db,
+  which: Pick<CardChargeRow, 'user_id'> & Partial<Pick<CardChargeRow, 'kind'>>,
+): Promise<void> {
+  await tx
+    .updateTable('card_charges')
+    .set({send_until: null})
+    .where(row => row.and({...which, status: 'pending'}))
+    .execute();
 }
 
 /** The older a charge, the less often it is asked about. */

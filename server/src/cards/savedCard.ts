@@ -1,7 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {HOUR_MS, later} from '@vms/core/duration';
 import type {Db} from '../database/tables';
+import {lockWallet} from '../ledger/wallets';
 import type {Services} from '../services';
+import {withdrawUnsentCharges} from './chargeRecords';
 
 /** A card page lives 15 minutes. One with no outcome long after that was abandoned. */
 const ABANDONED_AFTER_MS = HOUR_MS;
@@ -47,12 +49,14 @@ export async function collectSavedCard(
     const isAbandoned = later(created_at, ABANDONED_AFTER_MS) < clock.now();
     if (outcome.status === 'pending' && !isAbandoned) continue;
     await db.transaction().execute(async tx => {
+      await lockWallet(tx, userId);
       const collected = await tx
         .deleteFrom('card_setups')
         .where('id', '=', id)
         .returning('id')
         .executeTakeFirst();
       if (!collected || outcome.status !== 'succeeded') return;
+      await withdrawUnsentCharges(tx, {user_id: userId});
       const card: SavedCard = {card_ref: outcome.cardRef, label: outcome.label};
       await tx
         .insertInto('saved_cards')

@@ -13,6 +13,8 @@ export interface CardChargeRow {
   review_reason: string | null;
   /** When to ask the processor again. Null once the outcome can no longer change. */
   ask_at: Date | null;
+  /** If the processor has not received it by then, it fails unsent. Null once withdrawn. */
+  send_until: Date | null;
   created_at: Date;
 }
 
@@ -65,6 +67,7 @@ export const cardsSchema = `
     created_at timestamptz not null,
     review_reason text,
     ask_at timestamptz,
+  send_until timestamptz,
     unique (user_id, idempotency_key)
   );
   create index on card_charges (user_id, created_at, id);

@@ -1,6 +1,7 @@
 import {deletionRefusals} from '@vms/core/api/deletion';
 import {HOUR_MS, later, MINUTE_MS} from '@vms/core/duration';
 import {REFUND_WINDOW_MS} from '@vms/core/payCode';
+import {withdrawUnsentCharges} from '../cards/chargeRecords';
 import type {Db} from '../database/tables';
 import {Refusal} from '../http/refusal';
 import {freezeWallet} from '../ledger/wallets';
@@ -85,8 +86,10 @@ export function freeze(
       });
     }
 
-    if (role === 'driver') await freezeWallet(tx, user_id);
-    else
+    if (role === 'driver') {
+      await freezeWallet(tx, user_id);
+      await withdrawUnsentCharges(tx, {user_id});
+    } else
       await tx
         .updateTable('vendors')
         .set({status: 'suspended'})

@@ -15,7 +15,7 @@ import {invalidField, notFound, Refusal} from '../http/refusal';
 import {lockWallet} from '../ledger/wallets';
 import type {Services} from '../services';
 import {requireProvedEmail} from '../wallet/guards';
-import {cancelRetries, storePlan, type StoredPlan} from './plans';
+import {stopPlan, storePlan, type StoredPlan} from './plans';
 import {outlookFor, readStanding, type Standing} from './standing';
 
 function agreedAmount(
@@ -23,7 +23,9 @@ function agreedAmount(
   rescheduled: StoredPlan,
   {monthly_cents, is_override}: PlanChange,
 ): Partial<AgreedAmount> {
-  if (monthly_cents === undefined) return {};
+  if (monthly_cents === null && standing.plan.monthly_cents !== null)
+    throw invalidField('monthly_cents', 'Send an amount, or pause the plan.');
+  if (typeof monthly_cents !== 'number') return {};
   // The driver may have seen the figure for the old day or for the new one.
   const computed = [standing.plan, rescheduled].map(
     plan => outlookFor({...standing, plan}).computed_cents,
@@ -39,7 +41,7 @@ function changedPlan(standing: Standing, change: PlanChange): StoredPlan {
   const {plan, today} = standing;
   const {contribution_day = plan.contribution_day, status} = change;
   const isFirstAmount =
-    plan.monthly_cents === null && change.monthly_cents !== undefined;
+    plan.monthly_cents === null && typeof change.monthly_cents === 'number';
   const isActive = status
     ? status === 'active'
     : plan.next_on !== null || isFirstAmount;
@@ -73,7 +75,7 @@ export function applyPlanChange(
     await lockWallet(tx, caller.id);
     const standing = await readStanding(tx, caller, services.clock.now());
     const plan = changedPlan(standing, change);
-    if (plan.next_on === null) await cancelRetries(tx, caller.id);
+    if (plan.next_on === null) await stopPlan(tx, caller.id);
     else {
       requireProvedEmail(services, caller);
       if (!(await savedCard(tx, caller.id)))

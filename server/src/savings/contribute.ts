@@ -1,3 +1,4 @@
+import {addMonths, startOfDay} from '@vms/core/calendar';
 import {formatMoney} from '@vms/core/money';
 import {chargeCents, isRiseWaiting} from '@vms/core/savings/amount';
 import {divideContribution} from '@vms/core/savings/formula';
@@ -53,14 +54,15 @@ async function saveContribution(
   now: Date,
   {month, is_retry}: {month: Month; is_retry: boolean},
 ): Promise<CardChargeRow | undefined> {
-  const {plan} = standing;
-  const user_id = standing.saver.id;
+  const {saver, plan, today} = standing;
+  const user_id = saver.id;
   const {lines, computed_cents} = outlookFor(standing);
   const amount_cents = chargeCents(plan, computed_cents);
   if (amount_cents === 0) return undefined;
 
   const card = await savedCard(tx, user_id);
   if (!card) throw new Error('A running plan has no card');
+  const nextMonthBegins = addMonths(`${monthOf(today)}-01`, 1);
   const charge = await saveCharge(
     tx,
     {
@@ -69,6 +71,7 @@ async function saveContribution(
       amount_cents,
       card_ref: card.card_ref,
       idempotency_key: null,
+      send_until: startOfDay(nextMonthBegins, saver.time_zone),
     },
     now,
   );

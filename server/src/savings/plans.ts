@@ -1,5 +1,6 @@
 import {startOfDay} from '@vms/core/calendar';
 import {DEFAULT_CONTRIBUTION_DAY} from '@vms/core/savings/schedule';
+import {withdrawUnsentCharges} from '../cards/chargeRecords';
 import type {Db} from '../database/tables';
 import type {PlanRow} from './tables';
 
@@ -58,6 +59,7 @@ export async function cancelRetries(tx: Db, userId: string): Promise<void> {
 /** The driver's wallet must be locked. */
 export async function stopPlan(tx: Db, userId: string): Promise<void> {
   await cancelRetries(tx, userId);
+  await withdrawUnsentCharges(tx, {user_id: userId, kind: 'contribution'});
   await tx
     .updateTable('savings_plans')
     .set({next_on: null, run_at: null})

@@ -1,6 +1,6 @@
 import {commonRefusals} from '@vms/core/api/refusals';
 import {walletRefusals, type WalletTxn} from '@vms/core/api/wallet';
-import {SECOND_MS} from '@vms/core/duration';
+import {HOUR_MS, later, SECOND_MS} from '@vms/core/duration';
 import {
   askAbout,
   bookOutcome,
@@ -20,6 +20,8 @@ import {cardChargeTxn} from './transactions';
 
 /** The app gives up after 15 seconds, so a slower card is answered `pending`. */
 const CARD_WAIT_MS = 7 * SECOND_MS;
+/** Sent any later after an outage, a top-up would surprise the driver. */
+const SEND_WITHIN_MS = HOUR_MS;
 
 export interface TopUpRequest {
   userId: string;
@@ -58,6 +60,7 @@ async function findOrSaveCharge(
     await refuseIfFrozen(tx, request.userId);
     const rival = await chargeUnderKey(tx, request);
     if (rival) return {charge: rival, isNew: false};
+    const now = clock.now();
     const charge = await saveCharge(
       tx,
       {
@@ -66,8 +69,9 @@ async function findOrSaveCharge(
         amount_cents: request.amountCents,
         card_ref,
         idempotency_key: request.key,
+        send_until: later(now, SEND_WITHIN_MS),
       },
-      clock.now(),
+      now,
     );
     return {charge, isNew: true};
   });

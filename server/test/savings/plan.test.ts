@@ -36,6 +36,19 @@ test('before it starts, the plan shows its amount and charges nothing', async ()
   expect(await driver.charges()).toEqual([]);
 });
 
+test('a plan can be sent back as it was read, and what the server works out is ignored', async () => {
+  const driver = await saver(server);
+  const unstarted = await driver.plan();
+  expect(await driver.change(unstarted)).toEqual(unstarted);
+  const started = await driver.change({
+    ...unstarted,
+    monthly_cents: 3_000,
+    status: 'active',
+  });
+  const sent = {...started, status: 'paused', card_ref: 'x', computed_cents: 1};
+  expect(await driver.change(sent)).toEqual({...started, status: 'paused'});
+});
+
 test('$10/3 + $140/6 + $10/12 is 2,750', async () => {
   const lines = [
     ['Wipers', 1_000, 3],
