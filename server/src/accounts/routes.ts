@@ -32,7 +32,8 @@ export function accountRoutes(router: Router, services: Services): void {
 
   router.on(signIn, async ({body, request}) => {
     const {email, password = '', code, new_password} = body;
-    const session = await limitingGuesses(email, request.ip, () =>
+    const guess = {email, address: request.ip, isCode: code !== undefined};
+    const session = await limitingGuesses(guess, () =>
       code === undefined
         ? signInWithPassword(services, email, password)
         : signInWithCode(services, email, code, new_password),
@@ -47,7 +48,7 @@ export function accountRoutes(router: Router, services: Services): void {
 
   router.on(proveEmail, async ({caller, body, request}) => {
     const {email} = await readUser(services, caller.id);
-    await limitingGuesses(email, request.ip, () =>
+    await limitingGuesses({email, address: request.ip, isCode: true}, () =>
       proveOwnEmail(services, caller, email, body.code),
     );
     return readUser(services, caller.id);

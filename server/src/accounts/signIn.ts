@@ -1,5 +1,5 @@
 import {accountRefusals, type SignedIn} from '@vms/core/api/accounts';
-import {sharedRateLimit} from '../http/rateLimit';
+import {sharedRateLimit, type RateLimit} from '../http/rateLimit';
 import {Refusal} from '../http/refusal';
 import type {Services} from '../services';
 import {passwordMatches} from './passwords';
@@ -20,8 +20,7 @@ export async function signedInReply(
 }
 
 type Attempt = <Result>(
-  email: string,
-  address: string,
+  guess: {email: string; address: string; isCode: boolean},
   check: () => Promise<Result>,
 ) => Promise<Result>;
 
@@ -43,13 +42,19 @@ export function guessLimiter({pool}: Services): Attempt {
     tries: 100,
     perSeconds: 3_600,
   });
+  // Codes are short, so a few guesses at each of many accounts would add up.
+  const codesPerAddress = sharedRateLimit(pool, 'guess-code', {
+    tries: 100,
+    perSeconds: 86_400,
+  });
 
-  return async (email, address, check) => {
-    const limits = [
+  return async ({email, address, isCode}, check) => {
+    const limits: [RateLimit, string][] = [
       [perPair, `${email} ${address}`],
       [perAddress, address],
       [perEmail, email],
-    ] as const;
+    ];
+    if (isCode) limits.push([codesPerAddress, address]);
     // Counted before the check, so that guesses sent all at once are counted too.
     for (const [limit, key] of limits) await limit.spend(key);
     const result = await check();
