@@ -17,6 +17,22 @@ export function cycleKey(intervalId: string, startedBy: string): string {
   return `${intervalId}:${startedBy}`;
 }
 
+/** Whether the service is the job that the driver described when adding the interval, entered again or imported. */
+function isTypedJob(
+  {done_on}: ServiceRecord,
+  {last_done_on, last_done_mi, every_mi, added_on}: IntervalRecord,
+): boolean {
+  const addsNothing = last_done_mi !== null || every_mi === null;
+  return done_on === last_done_on && done_on < added_on && addsNothing;
+}
+
+/** Only a job done since the interval was added begins a new cycle. Any other date corrects the first. */
+function typedCycle({last_done_on, added_on}: IntervalRecord): string {
+  return last_done_on !== null && last_done_on > added_on
+    ? last_done_on
+    : 'start';
+}
+
 function isOlderThanTyped(
   {done_on, odometer_mi}: ServiceRecord,
   {last_done_on, last_done_mi}: IntervalRecord,
@@ -36,7 +52,11 @@ export function cycleStart(
   const service = services
     .filter(({interval_ids}) => interval_ids.includes(interval.id))
     .pop();
-  if (service && !isOlderThanTyped(service, interval)) {
+  if (
+    service &&
+    !isOlderThanTyped(service, interval) &&
+    !isTypedJob(service, interval)
+  ) {
     return {
       cycle_key: cycleKey(interval.id, service.id),
       mi: service.odometer_mi,
@@ -45,7 +65,7 @@ export function cycleStart(
     };
   }
   return {
-    cycle_key: cycleKey(interval.id, interval.last_done_on ?? 'start'),
+    cycle_key: cycleKey(interval.id, typedCycle(interval)),
     mi: interval.last_done_mi,
     on: interval.last_done_on,
     counted_from: interval.added_on,
