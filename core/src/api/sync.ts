@@ -25,9 +25,11 @@ export interface SyncReply {
   refused: RefusedEdit[];
   cursor: string;
   has_more: boolean;
+  /** The server has lost changes that the cursor had passed. It applied no edit, and `cursor` starts again. */
+  is_restored?: true;
 }
 
-const cursor = Joi.string().pattern(/^\d{1,15}$/, 'cursor');
+const cursor = Joi.string().pattern(/^\d{1,15}(-[0-9a-f]{12})?$/, 'cursor');
 
 const problem = shape<Problem>({
   code: oneOf(Object.keys(problemKinds)),
@@ -66,5 +68,6 @@ export const syncGarage = endpoint({
     refused: listOf(shape<RefusedEdit>({edit_id: id, problem})),
     cursor,
     has_more: Joi.boolean(),
+    is_restored: Joi.boolean().valid(true).optional(),
   }),
 });

@@ -7,6 +7,7 @@ import {
   type Change,
   type Edit,
   type PreferencesRecord,
+  type Removal,
   type VehicleData,
   type VehicleRecord,
 } from './records';
@@ -36,6 +37,10 @@ export interface Replica {
   /** Oldest first. */
   queue: Edit[];
   corrections: Correction[];
+  /** The server's deletions by record id, kept in case a restore loses them. */
+  removals: Record<string, Removal>;
+  /** While recovering from a restore: the records that the server has not yet shown that it holds. */
+  unconfirmed: string[] | null;
 }
 
 export const EMPTY_REPLICA: Replica = {
@@ -45,6 +50,8 @@ export const EMPTY_REPLICA: Replica = {
   preferences: DEFAULT_PREFERENCES,
   queue: [],
   corrections: [],
+  removals: {},
+  unconfirmed: null,
 };
 
 const EMPTY_SLOT: VehicleSlot = {

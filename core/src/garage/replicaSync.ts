@@ -4,6 +4,7 @@ import {
   type SyncRequest,
 } from '../api/sync';
 import {vehicleIdOf, type Change, type Removal} from './records';
+import {finishRecovery, startRecovery, tickOff} from './recovery';
 import {
   waitingIds,
   withChanges,
@@ -11,8 +12,13 @@ import {
   type Replica,
 } from './replica';
 
-export function syncRequest({cursor, queue}: Replica): SyncRequest {
-  return {cursor, edits: queue.slice(0, MAX_EDITS_PER_SYNC)};
+export function syncRequest({
+  cursor,
+  queue,
+  unconfirmed,
+}: Replica): SyncRequest {
+  // During a recovery, an edit may be to a vehicle that the server has yet to get back.
+  return {cursor, edits: unconfirmed ? [] : queue.slice(0, MAX_EDITS_PER_SYNC)};
 }
 
 /** Whether another request should follow at once. */
@@ -26,6 +32,22 @@ function removalOf(change: Change): Removal[] {
   return vehicle_id ? [{kind: 'removal', id, vehicle_id, updated_at}] : [];
 }
 
+/** A vehicle's removal stands for those of all its records. */
+function withRemovals(
+  known: Replica['removals'],
+  changes: Change[],
+): Replica['removals'] {
+  const added = changes.filter(change => change.kind === 'removal');
+  if (added.length === 0) return known;
+  const all = [...Object.values(known), ...added];
+  const ids = new Set(all.map(({id}) => id));
+  return Object.fromEntries(
+    all
+      .filter(({id, vehicle_id}) => id === vehicle_id || !ids.has(vehicle_id))
+      .map(removal => [removal.id, removal]),
+  );
+}
+
 /**
  * Takes in the reply to `request`. The replica may have been edited since the request
  * was built, and a reply that comes late or twice changes nothing.
@@ -34,8 +56,10 @@ export function absorb(
   replica: Replica,
   request: SyncRequest,
   reply: SyncReply,
+  newId: () => string,
 ): Replica {
   if (request.cursor !== replica.cursor) return replica;
+  if (reply.is_restored) return startRecovery(replica, reply.cursor);
   const sentIds = new Set(request.edits.map(({id}) => id));
   const answered = replica.queue.filter(({id}) => sentIds.has(id));
   const isIdle =
@@ -63,7 +87,8 @@ export function absorb(
   const neverTaken = refused.flatMap(({change}) =>
     returnedIds.has(change.id) ? [] : removalOf(change),
   );
-  const changes = reply.changes.filter(({id}) => !waiting.has(id));
+  const {changes, unconfirmed} = tickOff(replica, reply.changes);
+  const settled = changes.filter(({id}) => !waiting.has(id));
 
   const removedIds = new Set(
     [...reply.changes, ...queue.map(({change}) => change)]
@@ -79,11 +104,14 @@ export function absorb(
         !removedIds.has(vehicleIdOf(change) ?? ''),
     );
 
-  return {
-    ...withChanges(replica, changes.concat(neverTaken)),
+  const next = {
+    ...withChanges(replica, settled.concat(neverTaken)),
     cursor: reply.cursor,
     is_downloading: reply.has_more,
     queue,
     corrections,
+    removals: withRemovals(replica.removals, changes),
+    unconfirmed,
   };
+  return unconfirmed && !reply.has_more ? finishRecovery(next, newId) : next;
 }

@@ -44,6 +44,7 @@ export const DELETION_RULES: Partial<Record<keyof Tables, Rule>> = {
   contribution_shares: deleteRows('contribution_shares'),
 
   garages: deleteRows('garages'),
+  garage_commits: {goesWith: 'garages'},
   garage_edits: {goesWith: 'garages'},
   garage_checks: {goesWith: 'garages'},
   garage_records: async (tx, {user_id, role}) =>

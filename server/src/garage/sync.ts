@@ -18,6 +18,7 @@ import {prepared} from '../database/prepared';
 import type {Db} from '../database/tables';
 import type {Job} from '../jobs/job';
 import type {Services} from '../services';
+import {cursorAt, FIRST_CURSOR, isKnownCursor, versionOf} from './cursor';
 import {findRecords, type Driver} from './records';
 import type {RecordRow} from './tables';
 import {GarageWriter} from './writer';
@@ -107,7 +108,7 @@ async function receiveAll(
 
 const selectChanges = prepared<
   Pick<RecordRow, 'record' | 'version'>,
-  [userId: string, cursor: string]
+  [userId: string, version: number]
 >(
   'garage_changes',
   `select record, version from garage_records where user_id = $1 and version > $2::bigint
@@ -120,24 +121,34 @@ async function replyTo(
   cursor: string,
   {refused, unappliedIds}: Received,
 ): Promise<SyncReply> {
-  const rows = await selectChanges(db, userId, cursor);
+  const rows = await selectChanges(db, userId, versionOf(cursor));
   const page = rows.slice(0, MAX_CHANGES_PER_SYNC);
   const changes = await findRecords(db, userId, unappliedIds);
   for (const {record} of page) changes.set(record.id, record);
+  const last = page.at(-1);
   return {
     changes: [...changes.values()],
     refused,
-    cursor: String(page.at(-1)?.version ?? cursor),
+    cursor: last ? await cursorAt(db, userId, last.version) : cursor,
     has_more: rows.length > page.length,
   };
 }
 
-export function sync(
+const START_AGAIN: SyncReply = {
+  changes: [],
+  refused: [],
+  cursor: FIRST_CURSOR,
+  has_more: true,
+  is_restored: true,
+};
+
+export async function sync(
   {db, clock}: Services,
   driver: Driver,
   {cursor, edits}: SyncRequest,
 ): Promise<SyncReply> {
-  const since = cursor ?? '0';
+  const since = cursor ?? FIRST_CURSOR;
+  if (!(await isKnownCursor(db, driver.id, since))) return START_AGAIN;
   if (edits.length === 0)
     return replyTo(db, driver.id, since, {refused: [], unappliedIds: []});
   return db.transaction().execute(async tx => {

@@ -23,6 +23,8 @@ declare module '../database/tables' {
     /** A driver's row is the lock on their garage, and deleting it deletes all the rest. */
     garages: {user_id: string; version: number};
     garage_records: RecordRow;
+    /** What tells this database's versions from those that a restore has lost. */
+    garage_commits: {user_id: string; first_version: number; mark: string};
     /** The edits that have been applied, so that sending one again does nothing. */
     garage_edits: {user_id: string; id: string; applied_at: Date};
     /** When the calendar next matters to a vehicle's reminders. */
@@ -61,6 +63,13 @@ export const garageSchema = `
     where kind = 'service';
   create index on garage_records (vehicle_id, user_id) where kind = 'interval' or is_swap;
   create index on garage_records (user_id) where kind = 'vehicle';
+
+  create table garage_commits (
+    user_id uuid not null references garages on delete cascade,
+    first_version bigint not null,
+    mark text not null,
+    primary key (user_id, first_version)
+  );
 
   create table garage_edits (
     user_id uuid not null references garages on delete cascade,

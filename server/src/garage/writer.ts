@@ -10,6 +10,7 @@ import {
 } from '@vms/core/garage/records';
 import {prepared} from '../database/prepared';
 import type {Db} from '../database/tables';
+import {commitVersions} from './cursor';
 import {
   countIntervals,
   listVehicleIds,
@@ -62,13 +63,8 @@ export class GarageWriter {
 
     for (const vehicleId of writer.touched)
       await settleReminders(tx, driver.id, vehicleId, moment);
-    if (writer.version > lockedAt) {
-      await tx
-        .updateTable('garages')
-        .set({version: writer.version})
-        .where('user_id', '=', driver.id)
-        .execute();
-    }
+    if (writer.version > lockedAt)
+      await commitVersions(tx, driver.id, lockedAt + 1, writer.version);
     return result;
   }
 

@@ -1,4 +1,7 @@
+import {randomUUID} from 'node:crypto';
+import {SECOND_MS} from '@vms/core/duration';
 import {absorb, hasMoreToSync, syncRequest} from '@vms/core/garage/replicaSync';
+import {sql} from 'kysely';
 import {testPhone} from '../../../core/test/garage/phone';
 import {ok} from '../support/client';
 
@@ -57,7 +60,7 @@ export function syncingPhone(server, driver, {skewMs = 0} = {}) {
     async send(request = syncRequest(phone.replica)) {
       const reply = await ok(driver.post('/sync', request));
       return () => {
-        phone.replica = absorb(phone.replica, request, reply);
+        phone.replica = absorb(phone.replica, request, reply, randomUUID);
         phone.open();
         return reply;
       };
@@ -72,4 +75,25 @@ export function syncingPhone(server, driver, {skewMs = 0} = {}) {
     },
   });
   return phone;
+}
+
+/** Copies every garage table, and returns a function that puts the copy back. */
+export async function backUp(server) {
+  const run = async query => (await query.execute(server.db)).rows;
+  const tables = await run(sql`
+    select tablename as name from pg_tables where tablename like 'garage%'
+    order by tablename <> 'garages'`);
+  for (const table of tables) {
+    [{rows: table.rows}] = await run(sql`
+      select coalesce(jsonb_agg(t), '[]')::text as rows from ${sql.table(table.name)} t`);
+  }
+  server.clock.advance(SECOND_MS);
+  return async () => {
+    await run(sql`delete from garages`);
+    for (const {name, rows} of tables) {
+      await run(sql`
+        insert into ${sql.table(name)}
+        select * from jsonb_populate_recordset(null::${sql.table(name)}, ${rows}::text::jsonb)`);
+    }
+  };
 }

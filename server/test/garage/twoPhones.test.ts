@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {ok} from '../support/client';
 import {useTestServer} from '../support/server';
-import {addCar, syncingPhone} from './support';
+import {addCar, backUp, syncingPhone} from './support';
 
 const server = useTestServer();
 const RUNS = Number(process.env.SYNC_RUNS ?? 12);
@@ -118,6 +118,13 @@ const MISTAKES = {
     ),
 };
 
+const RESTORES = {
+  async backUp(_phone, world) {
+    world.restore = await backUp(server);
+  },
+  restore: (_phone, world) => world.restore(),
+};
+
 async function play(moves, steps, skewMs = 0) {
   server.clock.set('2026-06-01T14:00:00Z');
   const driver = await server.driver({time_zone: 'America/Chicago'});
@@ -139,6 +146,7 @@ async function play(moves, steps, skewMs = 0) {
     entered: new Map(),
     removed: new Set(),
     late: [],
+    restore: await backUp(server),
   };
   for (const phone of phones) await phone.sync();
   for (const {move, who, n} of steps) {
@@ -232,4 +240,15 @@ test('with typos, deletions and a wrong clock, a reminder repeats only after it 
     {seed: 20_260_602, numRuns: RUNS},
   );
   expect(refused).toBeGreaterThan(0);
+});
+
+test('two phones converge and lose no reading when the database is restored at any point', async () => {
+  const {deleteReading} = MISTAKES;
+  const moves = {...NETWORK, ...DRIVING, ...RESTORES, deleteReading};
+  await fc.assert(
+    fc.asyncProperty(stepsOf(moves), async steps =>
+      expectConverged(await play(moves, steps)),
+    ),
+    {seed: 20_260_603, numRuns: RUNS},
+  );
 });

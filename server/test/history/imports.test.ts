@@ -93,7 +93,7 @@ test('a row that was corrected or deleted does not come back', async () => {
 
 test('a failure part-way leaves nothing behind', async () => {
   const car = await addCar(server, 30_000);
-  failingSql = 'update "garages"';
+  failingSql = 'with garage as (update garages';
   const {status} = await upload(car, FILE).finally(
     () => (failingSql = undefined),
   );

@@ -2,6 +2,7 @@ import {syncGarage} from '@vms/core/api/sync';
 import {absorb, hasMoreToSync, syncRequest} from '@vms/core/garage/replicaSync';
 import {waitingIds, type Replica} from '@vms/core/garage/replica';
 import {t} from '../../i18n';
+import {newId} from '../../lib/newId';
 import {oneAtATime} from '../../lib/oneAtATime';
 import {replicaChanged, syncEnded} from '../../redux/garage';
 import {store, type RootState} from '../../redux/store';
@@ -14,7 +15,7 @@ export const currentReplica = (): Replica => store.getState().garage.replica;
 async function exchange(): Promise<boolean> {
   const request = syncRequest(currentReplica());
   const reply = await callApi(syncGarage, {body: request});
-  const absorbed = absorb(currentReplica(), request, reply);
+  const absorbed = absorb(currentReplica(), request, reply, newId);
   const isChanged = absorbed !== currentReplica();
   if (isChanged) store.dispatch(replicaChanged(absorbed));
   return isChanged;
