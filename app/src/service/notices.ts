@@ -21,7 +21,7 @@ import type {AlertTopic} from './push/PushService';
 const MOST_ON_FIRST_FETCH = 3;
 
 export function topicOf(notice: Notice): AlertTopic {
-  const {id, title, body, read, created_at, ...topic} = notice;
+  const {id, title, body, read, created_at, sent_at, ...topic} = notice;
   return topic;
 }
 

@@ -65,14 +65,20 @@ function optional<Key extends string>(
   ) as Record<Key, Joi.Schema>;
 }
 
-export interface VehicleChange {
+interface VehicleDetails {
   make?: string;
   model?: string;
   year?: number;
   nickname?: string | null;
 }
 
-export interface NewVehicle extends VehicleChange {
+export interface VehicleChange extends VehicleDetails {
+  /** Logged as a reading, unless it is the odometer already. */
+  odometer_mi?: number;
+  confirm_jump?: boolean;
+}
+
+export interface NewVehicle extends VehicleDetails {
   id?: string;
   make: string;
   model: string;
@@ -82,17 +88,24 @@ export interface NewVehicle extends VehicleChange {
   logged_at?: string;
 }
 
-export const vehicleChange = shape<VehicleChange>(optional(vehicleFields));
+const timeOrDay = Joi.alternatives(instant, day).messages({
+  'alternatives.match':
+    '{{#label}} must be a time such as 2027-01-31T14:00:00Z, or a date',
+});
+
+export const vehicleChange = shape<VehicleChange>(
+  optional({...vehicleFields, odometer_mi: miles, confirm_jump: Joi.boolean()}),
+);
 export const newVehicle = shape<NewVehicle>({
   ...vehicleFields,
-  ...optional({id, nickname: vehicleFields.nickname, logged_at: instant}),
+  ...optional({id, nickname: vehicleFields.nickname, logged_at: timeOrDay}),
   odometer_mi: miles,
 });
 
 export interface ReadingChange {
   /** What the dial showed. */
   odometer_mi?: number;
-  /** The time, or only the day. With neither, a new reading is taken now. */
+  /** A time or a day, or else `logged_on`. With neither, a new reading is taken now. */
   logged_at?: string;
   logged_on?: Day;
   /** The odometer was replaced: `odometer_mi` is the old dial and this the new one. */
@@ -108,7 +121,7 @@ export interface NewReading extends ReadingChange {
 
 const readingKeys = optional({
   odometer_mi: miles,
-  logged_at: instant,
+  logged_at: timeOrDay,
   logged_on: day,
   new_dial_mi: miles.allow(null),
   note,

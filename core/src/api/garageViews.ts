@@ -19,6 +19,7 @@ import {
 } from './garageInput';
 
 export interface Vehicle extends Omit<VehicleRecord, 'kind' | 'updated_at'> {
+  user_id: string;
   /** True mileage, from the latest reading. */
   odometer_mi: number;
   dial_mi: number;
@@ -40,6 +41,7 @@ export type Service = Omit<
 
 export const vehicle = shape<Vehicle>({
   id,
+  user_id: id,
   ...vehicleFields,
   created_at: instant,
   odometer_mi: miles,

@@ -38,6 +38,8 @@ export interface Notice extends NoticeLinks {
   body: string;
   read: boolean;
   created_at: string;
+  /** The same time: a notice is sent by being listed. */
+  sent_at: string;
 }
 
 export const listNotices = endpoint({
@@ -55,6 +57,7 @@ export const listNotices = endpoint({
       body: Joi.string(),
       read: Joi.boolean(),
       created_at: instant,
+      sent_at: instant,
       vehicle_id: id.optional(),
       interval_id: id.optional(),
       due_reason: oneOf(['miles', 'date']).optional(),

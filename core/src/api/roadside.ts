@@ -58,12 +58,13 @@ export interface HelperChoices {
   equipment: Equipment[];
 }
 
-export interface HelperProfileChange extends HelperChoices {
+export interface HelperProfileChange extends Partial<HelperChoices> {
   last_lat?: number | null;
   last_lon?: number | null;
 }
 
 export interface HelperProfile extends Required<HelperProfileChange> {
+  user_id: string;
   last_seen: string | null;
   /** Opted in, available and seen lately, so requests reach this helper. */
   is_on_call: boolean;
@@ -111,7 +112,7 @@ export interface Assist {
   requester_name?: string;
   helper_id?: string | null;
   helper_name?: string;
-  /** Between the helper and the spot, while the helper's position is fresh. */
+  /** Between the helper and the spot, while the helper's position is fresh. Before accepting, it is rough. */
   distance_mi?: number;
   /** While open. It is 0 exactly when nobody matches. */
   helpers_nearby?: number;
@@ -131,6 +132,7 @@ const choiceKeys = {
 };
 
 const helperProfile = shape<HelperProfile>({
+  user_id: id,
   ...choiceKeys,
   last_lat: latitude.allow(null),
   last_lon: longitude.allow(null),
@@ -178,7 +180,9 @@ export const saveHelperProfile = endpoint({
     ...choiceKeys,
     last_lat: latitude.allow(null).optional(),
     last_lon: longitude.allow(null).optional(),
-  }).and('last_lat', 'last_lon', {isPresent: value => value != null}),
+  })
+    .fork(Object.keys(choiceKeys), key => key.optional())
+    .and('last_lat', 'last_lon', {isPresent: value => value != null}),
   reply: helperProfile,
 });
 
@@ -259,7 +263,8 @@ export const readAssist = endpoint({
   method: 'GET',
   path: '/assists/:id',
   access: 'driver',
-  summary: 'A request, for its requester or its helper',
+  summary:
+    'A request, for its requester, its helper or a helper who matches it',
   params: byId,
   reply: assist,
 });

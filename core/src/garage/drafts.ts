@@ -3,11 +3,11 @@ import type {
   ReadingChange,
   ServiceChange,
 } from '../api/garageInput';
-import type {Day} from '../calendar';
+import {isDay, type Day} from '../calendar';
 import {dialMiles, trueMiles} from './dial';
 import {problem, type OrProblem, type Problem} from './problems';
 import {latestReading} from './readingLog';
-import {timeAt, timeNow, timeOn, todayOf} from './readingTime';
+import {afterSameSecond, timeAt, timeNow, timeOn, todayOf} from './readingTime';
 import {
   readingOf,
   type IntervalRecord,
@@ -32,13 +32,23 @@ function checkNotFuture(
   return day && day > todayOf(moment) ? problem('future_date', {field}) : null;
 }
 
+/** A `logged_at` that has no time is the same as `logged_on`. */
+export function withPlainDay(input: ReadingChange): ReadingChange {
+  const {logged_at, ...rest} = input;
+  return logged_at && isDay(logged_at)
+    ? {...rest, logged_on: logged_at}
+    : input;
+}
+
 function timeOfEntry(
   {logged_at, logged_on}: ReadingChange,
   old: Reading | undefined,
   {months}: History,
   moment: Moment,
 ): ReadingTime {
-  if (logged_at) return timeAt(logged_at, moment);
+  const latest = latestReading(months);
+  if (logged_at)
+    return timeAt(old ? logged_at : afterSameSecond(logged_at, latest), moment);
   if (old && (!logged_on || logged_on === old.logged_on))
     return {
       logged_on: old.logged_on,
@@ -48,7 +58,7 @@ function timeOfEntry(
   const today = todayOf(moment);
   return logged_on && logged_on !== today
     ? timeOn(logged_on, today, moment.now)
-    : timeNow(latestReading(months), moment);
+    : timeNow(latest, moment);
 }
 
 /** A form sends back what it showed, so an unchanged dial keeps its true mileage. */
@@ -65,11 +75,12 @@ function milesOfEntry(
 }
 
 export function draftReading(
-  input: ReadingChange,
+  sent: ReadingChange,
   old: Reading | undefined,
   history: History,
   moment: Moment,
 ): Draft<Reading> {
+  const input = withPlainDay(sent);
   const early = checkNotFuture('logged_on', input.logged_on, moment);
   if (early) return {problem: early};
   const time = timeOfEntry(input, old, history, moment);

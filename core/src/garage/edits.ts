@@ -1,8 +1,15 @@
 import {changeSchemas} from '../api/garageRecords';
 import type {ActionContext, GarageAction, Target} from './actions';
 import {offsetChange, readingsPast} from './dial';
-import {draftInterval, draftReading, draftService, type Draft} from './drafts';
+import {
+  draftInterval,
+  draftReading,
+  draftService,
+  withPlainDay,
+  type Draft,
+} from './drafts';
 import {problem, validated, type OrProblem} from './problems';
+import {latestReading} from './readingLog';
 import {timeAt} from './readingTime';
 import {
   DEFAULT_PREFERENCES,
@@ -51,10 +58,12 @@ function draftOf(
       return draftInterval(given(action.input), undefined, vehicle, context);
     case 'add_service':
       return draftService(given(action.input), undefined, vehicle, context);
-    case 'change_vehicle':
+    case 'change_vehicle': {
+      const {odometer_mi, confirm_jump, ...details} = given(action.input);
       return old?.kind === 'vehicle'
-        ? {draft: {...old, ...given(action.input)}}
+        ? {draft: {...old, ...details}}
         : NOT_FOUND;
+    }
     case 'change_interval':
       return old?.kind === 'interval'
         ? draftInterval(given(action.input), old, vehicle, context)
@@ -68,7 +77,7 @@ function draftOf(
         return draftReading(action.input, old, vehicle, context);
       if (old?.kind !== 'service' || !readingOf(old)) return NOT_FOUND;
       const {odometer_mi, logged_at, logged_on, new_dial_mi, note} =
-        action.input;
+        withPlainDay(action.input);
       if (new_dial_mi != null) return {problem: problem('service_reading')};
       const done_on = logged_at
         ? timeAt(logged_at, context).logged_on
@@ -152,6 +161,27 @@ function withLaterReadings(
   return {steps: shift > 0 ? steps.reverse() : steps};
 }
 
+/** The reading that comes with a vehicle's details, if it says anything new. */
+function odometerDraft(
+  action: GarageAction,
+  {vehicle}: Target,
+  context: ActionContext,
+): Draft<Change> | undefined {
+  if (action.type === 'add_vehicle')
+    return draftReading(
+      action.input,
+      undefined,
+      {months: [], swaps: []},
+      context,
+    );
+  if (action.type !== 'change_vehicle' || !vehicle) return undefined;
+  const {odometer_mi} = action.input;
+  const current = latestReading(vehicle.months)?.odometer_mi;
+  return odometer_mi === undefined || odometer_mi === current
+    ? undefined
+    : draftReading({odometer_mi}, undefined, vehicle, context);
+}
+
 /** Turns an action into edits. Adding a record that is already there needs none, so a repeated request is harmless. */
 export function planAction(
   action: GarageAction,
@@ -177,17 +207,19 @@ export function planAction(
     action.input.confirm_jump === true;
   const step = stepOf(record, old, isConfirmed, context);
 
-  if (action.type !== 'add_vehicle') {
+  const odometer = odometerDraft(action, target, context);
+  if (!odometer) {
     const all = withLaterReadings(step, target, context);
     return 'problem' in all ? all : {record, ...all};
   }
-  const first = finish(
-    draftReading(action.input, undefined, {months: [], swaps: []}, context),
-    {id: context.newId(), vehicle_id: id, updated_at},
-  );
-  if ('problem' in first) return first;
+  const reading = finish(odometer, {
+    id: context.newId(),
+    vehicle_id: id,
+    updated_at,
+  });
+  if ('problem' in reading) return reading;
   return {
     record,
-    steps: [step, stepOf(first.value, undefined, false, context)],
+    steps: [step, stepOf(reading.value, undefined, isConfirmed, context)],
   };
 }

@@ -15,6 +15,16 @@ export function timeAt(instant: string, {now, timeZone}: Moment): ReadingTime {
   };
 }
 
+/** A time given to the second may be later than it looks, so it follows a reading made within that second. */
+export function afterSameSecond(
+  instant: string,
+  latest: Reading | undefined,
+): string {
+  return latest?.logged_at.replace(/\d{3}Z$/, '000Z') === instant
+    ? latest.logged_at
+    : instant;
+}
+
 /** For an entry that has only a date. One made for today was read by now. */
 export function timeOn(day: Day, today: Day, now: Date): ReadingTime {
   return day === today

@@ -23,23 +23,29 @@ function vehicleRoutes(router: Router, services: Services): void {
   router.on(api.listVehicles, async ({caller, query}) => {
     const {today} = new DriverGarage(services, caller);
     const vehicles = await loadVehicles(services.db, caller.id, today);
-    return pageOfShortList(vehicles.map(vehicleView), query);
+    return pageOfShortList(
+      vehicles.map(each => vehicleView(caller.id, each)),
+      query,
+    );
   });
 
   router.on(api.addVehicle, async ({caller, body: input}) => {
     const garage = new DriverGarage(services, caller);
     const {record} = await garage.perform({type: 'add_vehicle', input});
-    return vehicleView(await garage.vehicleOf(record));
+    return vehicleView(caller.id, await garage.vehicleOf(record));
   });
 
   router.on(api.readVehicle, async ({caller, params: {id}}) =>
-    vehicleView(await new DriverGarage(services, caller).vehicle(id)),
+    vehicleView(
+      caller.id,
+      await new DriverGarage(services, caller).vehicle(id),
+    ),
   );
 
   router.on(api.changeVehicle, async ({caller, params: {id}, body: input}) => {
     const garage = new DriverGarage(services, caller);
     await garage.perform({type: 'change_vehicle', id, input});
-    return vehicleView(await garage.vehicle(id));
+    return vehicleView(caller.id, await garage.vehicle(id));
   });
 }
 

@@ -12,10 +12,20 @@ import type {VehicleSummary} from '@vms/core/garage/summary';
 import {notFound} from '../http/refusal';
 import type {LoadedVehicle} from './loadVehicle';
 
-export function vehicleView({vehicle, summary}: LoadedVehicle): Vehicle {
+export function vehicleView(
+  user_id: string,
+  {vehicle, summary}: LoadedVehicle,
+): Vehicle {
   const {kind, updated_at, ...details} = vehicle.record;
   const {odometer_mi, dial_mi, last_reading_on, miles_per_day} = summary;
-  return {...details, odometer_mi, dial_mi, last_reading_on, miles_per_day};
+  return {
+    ...details,
+    user_id,
+    odometer_mi,
+    dial_mi,
+    last_reading_on,
+    miles_per_day,
+  };
 }
 
 export function mileageView(record: Change, swaps: Reading[]): MileageLog {

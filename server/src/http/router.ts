@@ -24,6 +24,9 @@ export interface Call<Body, Query, Params, Who extends Access> extends Input<
   reply: FastifyReply;
 }
 
+/** Every update changes only the fields that it is sent, so the two mean the same. */
+const UPDATE_METHODS: Endpoint['method'][] = ['PUT', 'PATCH'];
+
 /** Serves core's endpoints. A handler runs only after sign-in, role and input have been checked. */
 export class Router {
   readonly endpoints: Endpoint[] = [];
@@ -39,11 +42,11 @@ export class Router {
     endpoint: Endpoint<Reply, Body, Query, Params, Who>,
     handle: (call: Call<Body, Query, Params, Who>) => Promise<NoInfer<Reply>>,
   ): void {
-    const {access, produces} = endpoint;
+    const {method, access, produces} = endpoint;
     const readInput = inputReaderFor(endpoint);
     this.endpoints.push(endpoint);
     this.http.route({
-      method: endpoint.method,
+      method: UPDATE_METHODS.includes(method) ? UPDATE_METHODS : method,
       url: endpoint.path,
       bodyLimit: endpoint.maxBodyBytes,
       config: {endpoint},

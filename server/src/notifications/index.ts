@@ -22,6 +22,7 @@ function notificationRoutes(router: Router, services: Services): void {
         ...notice,
         ...links,
         created_at: created_at.toISOString(),
+        sent_at: created_at.toISOString(),
       }),
     );
     return toPage(notices, query);

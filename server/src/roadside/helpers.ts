@@ -38,6 +38,7 @@ export async function findHelper(
 
 export function toProfile(helper: Helper, now: Date): HelperProfile {
   return {
+    user_id: helper.user_id,
     opted_in: helper.opted_in,
     available: helper.available,
     equipment: helper.equipment,

@@ -23,15 +23,14 @@ export async function ownAssist(
   services: Services,
   userId: string,
   assistId: string,
-): Promise<AssistRow> {
+): Promise<AssistRow | undefined> {
   const assist = await services.db
     .selectFrom('assists')
     .selectAll()
     .where('id', '=', assistId)
     .where(eb => eb.or({requester_id: userId, helper_id: userId}))
     .executeTakeFirst();
-  if (!assist) throw notFound();
-  return upToDate(services, assist);
+  return assist && upToDate(services, assist);
 }
 
 export async function activeAssist(

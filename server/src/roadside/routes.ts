@@ -16,7 +16,7 @@ import type {Services} from '../services';
 import {positionOf} from './conditions';
 import {changeHelper, findHelper, toProfile} from './helpers';
 import {activeAssist, openAssist, ownAssist} from './requests';
-import {assistsNear, helpersNear} from './search';
+import {assistsNear, helpersNear, offeredAssist} from './search';
 import {takeStep} from './steps';
 import {viewFor} from './view';
 
@@ -46,9 +46,12 @@ export function roadsideRoutes(router: Router, services: Services): void {
   router.on(requestAssist, async ({caller: {id}, body}) =>
     viewFor(services, id, await openAssist(services, id, body)),
   );
-  router.on(readAssist, async ({caller: {id}, params}) =>
-    viewFor(services, id, await ownAssist(services, id, params.id)),
-  );
+  router.on(readAssist, async ({caller: {id}, params}) => {
+    const own = await ownAssist(services, id, params.id);
+    if (own) return viewFor(services, id, own);
+    const {assist, distance_mi} = await offeredAssist(services, id, params.id);
+    return {...(await viewFor(services, id, assist)), distance_mi};
+  });
   router.on(readActiveAssists, async ({caller: {id}}) => {
     const activeAs = async (party: Party) => {
       const assist = await activeAssist(services, id, party);

@@ -14,6 +14,7 @@ import {
 import {sql} from 'kysely';
 import {newestFirst, toPage} from '../database/paging';
 import type {Db} from '../database/tables';
+import {notFound} from '../http/refusal';
 import type {Services} from '../services';
 import {assistIsActive, assistIsOpen, isAround, positionOf} from './conditions';
 import {findHelper, toHelper} from './helpers';
@@ -75,6 +76,35 @@ export async function helpersFor(
     : 0;
 }
 
+const notWithdrawnFrom = (helperId: string) =>
+  sql<boolean>`not exists (select from assist_withdrawals
+    where assist_id = assists.id and assist_withdrawals.helper_id = ${helperId})`;
+
+const openTo = (db: Db, helperId: string, now: Date) =>
+  db
+    .selectFrom('assists')
+    .selectAll()
+    .where(assistIsOpen)
+    .where('closes_at', '>', now)
+    .where(notWithdrawnFrom(helperId));
+
+/** One request of this helper's nearby list, with its rough distance. */
+export async function offeredAssist(
+  {db, clock}: Services,
+  helperId: string,
+  assistId: string,
+): Promise<{assist: AssistRow; distance_mi: number}> {
+  const now = clock.now();
+  const helper = await findHelper(db, helperId);
+  const assist = await openTo(db, helperId, now)
+    .where('id', '=', assistId)
+    .executeTakeFirst();
+  const plea = assist && pleaOf(assist);
+  if (!plea || !isOnCall(helper, now) || !matches(helper, plea, now))
+    throw notFound();
+  return {assist, distance_mi: roughMiles(helper.position, plea)};
+}
+
 export async function assistsNear(
   {db, clock}: Services,
   helperId: string,
@@ -84,16 +114,7 @@ export async function assistsNear(
   const helper = await findHelper(db, helperId);
   if (!isOnCall(helper, now)) return {items: [], next_cursor: null};
 
-  const open = db
-    .selectFrom('assists')
-    .selectAll()
-    .where(assistIsOpen)
-    .where(isAround(helper.position))
-    .where('closes_at', '>', now)
-    .where(
-      sql<boolean>`not exists (select from assist_withdrawals
-        where assist_id = assists.id and assist_withdrawals.helper_id = ${helperId})`,
-    );
+  const open = openTo(db, helperId, now).where(isAround(helper.position));
   // The page is cut after matching, which the database does not do.
   const rows = await newestFirst(open, 'assists', query, 'opened_at')
     .clearLimit()

@@ -298,7 +298,7 @@ test.each([
   {odometer_mi: 30_100.5},
   {odometer_mi: '30100'},
   {odometer_mi: 30_100, logged_on: '2026-02-30'},
-  {odometer_mi: 30_100, logged_at: '2026-06-01'},
+  {odometer_mi: 30_100, logged_at: '2026-06-01T10:00'},
   {
     odometer_mi: 30_100,
     logged_on: '2026-06-30',

@@ -234,3 +234,30 @@ test('erasing a user leaves no row that names them, and strands nobody', async (
     (await waiting.status()).state,
   ]).toEqual(['resolved', 'open']);
 });
+
+test('a matching helper can read an open request by its id, with only the rough distance', async () => {
+  const {helper, driver, spot} = await privateScene();
+  const [listed] = await helper.nearby();
+  expect(await ok(helper.get(driver.path))).toMatchObject({
+    state: 'open',
+    distance_mi: listed.distance_mi,
+  });
+  const far = await helperAt(server, milesFrom(spot, 12));
+  expect((await far.get(driver.path)).status).toBe(404);
+
+  for (const step of ['accept', 'withdraw'])
+    await ok(helper.post(`${driver.path}/${step}`));
+  expect((await helper.get(driver.path)).status).toBe(404);
+});
+
+test('opting out needs no other field, and keeps the equipment', async () => {
+  const helper = await helperAt(server, newSpot());
+  expect(
+    await ok(helper.put('/helper-profile', {opted_in: false})),
+  ).toMatchObject({
+    user_id: helper.id,
+    available: false,
+    last_lat: null,
+    equipment: ['jumper_cables'],
+  });
+});

@@ -65,7 +65,7 @@ export function useNewRequestAlerts(
           problem: problemName(request.problem_type),
           distance: roughDistance(request.distance_mi),
         }),
-        // With no assist_id, a tap opens the list: the request is not this helper's to read yet.
+        // With no assist_id, a tap opens the list, where the request can be accepted.
         topic: {kind: 'assist_changed', event_key: nearbyKey(request)},
       });
     }
