@@ -4,7 +4,8 @@ import {milesText} from '@vms/core/garage/wording';
 import {memo, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {LineChart} from 'react-native-gifted-charts';
+// Metro keeps all that a package's index exports, which here is every kind of chart.
+import {LineChart} from 'react-native-gifted-charts/dist/LineChart';
 import Card from '../../../Components/Card';
 import Chips from '../../../Components/Chips';
 import Column from '../../../Components/Column';
