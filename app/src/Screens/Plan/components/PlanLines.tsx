@@ -1,6 +1,6 @@
 import type {PlanLine} from '@vms/core/api/plan';
 import {formatMoney} from '@vms/core/money';
-import {useState, type ReactElement} from 'react';
+import {useDeferredValue, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Group from '../../../Components/Group';
 import ListRow from '../../../Components/ListRow';
@@ -11,17 +11,21 @@ import {formatDay} from '../../../lib/dates';
 import LineSheet from './LineSheet';
 import NoLines from './NoLines';
 
+/** More than a screen holds. The rest are drawn after the screen has opened. */
+const DRAWN_AT_ONCE = 12;
+
 export default function PlanLines({lines}: {lines: PlanLine[]}): ReactElement {
   const {t} = useTranslation();
   const offline = useOffline();
   const [editing, setEditing] = useState<PlanLine>();
+  const drawn = useDeferredValue(lines, lines.slice(0, DRAWN_AT_ONCE));
 
   if (lines.length === 0) return <NoLines />;
   return (
     <>
       <SectionTitle title={t('plan.lines')} />
       <Group>
-        {lines.map(line => (
+        {drawn.map(line => (
           <ListRow
             key={line.interval_id}
             icon="construct-outline"
