@@ -6,11 +6,10 @@ import {carryOn} from './carryOn';
 
 /** Every deletion, with its account's `balance_cents`. */
 export const deletionsWithBalances = sql`(
-  select *, case role
-    when 'driver' then (select balance_cents from wallets where user_id = deletions.user_id)
-    else (select balance_cents from (${shopBalances}) as shops where id = deletions.user_id)
-  end as balance_cents
-  from deletions
+  select deletions.*, balance_cents from deletions join wallets using (user_id)
+  union all
+  select *, (select balance_cents from (${shopBalances}) as shops where id = user_id)
+  from deletions where role = 'vendor'
 ) as deletions`;
 
 export const finishDeletions: Job = {

@@ -1,6 +1,7 @@
 import {later} from '@vms/core/duration';
 import {hasLapsed, KEEP_SPOT_FOR_MS} from '@vms/core/roadside/states';
 import type {Job} from '../jobs/job';
+import {sweep} from '../lib/sweep';
 import type {Services} from '../services';
 import {assistIsActive} from './conditions';
 import {tellOfExpiry} from './notices';
@@ -50,7 +51,7 @@ export const expireAssists: Job = {
     let lapsed;
     do {
       lapsed = await due.execute();
-      for (const assist of lapsed) await upToDate(services, assist);
+      await sweep(lapsed, assist => upToDate(services, assist));
     } while (lapsed.length === SWEEP_SIZE);
   },
 };

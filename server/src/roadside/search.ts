@@ -39,9 +39,10 @@ async function freeHelpersAround(
     .where(sql<boolean>`available`)
     .where(isAround(plea))
     .where('last_seen', '>=', later(now, -SEEN_WITHIN_MS))
+    // The offset keeps this a look-up for each helper, and not a join with every active request.
     .where(
       sql<boolean>`not exists (select from assists
-        where helper_id = user_id and ${assistIsActive} and closes_at > ${now})`,
+        where helper_id = user_id and ${assistIsActive} and closes_at > ${now} offset 0)`,
     )
     .where(
       sql<boolean>`not exists (select from assist_withdrawals
