@@ -213,7 +213,7 @@ test('one visit marks two services done, and is undone', async () => {
 
   await tap(phone, 'Mark done');
   await tap(phone, 'Save service');
-  await see(phone, 'Tick a service, or say what was done.');
+  await see(phone, 'Choose a service, or say what was done.');
   await tick(phone, /^Oil/);
   await tick(phone, /^Tires/);
   await fillIn(phone, {

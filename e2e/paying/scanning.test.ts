@@ -40,7 +40,7 @@ test('a denied camera is explained, and the code can be typed any way', async ()
   await see(phone, /^A pay code has 16 letters and digits/);
   await fillIn(phone, {'Pay code': 'ABCD ABCD ABCD ABCD'});
   await tap(phone, 'Continue');
-  await see(phone, /^This code isn't recognised/);
+  await see(phone, /^This code isn't recognized/);
 
   const code = await (await server.driver({balanceCents: 5000})).payCode();
   const sloppy = code
@@ -57,7 +57,7 @@ test('a denied camera is explained, and the code can be typed any way', async ()
   await see(phone, 'Allow the camera to scan');
   await phone.evaluate(() => (window.camera.denied = false));
   await tap(phone, 'Try again');
-  await tap(phone, 'Turn the torch on');
+  await tap(phone, 'Turn the flashlight on');
   await phone.waitForFunction(() => window.camera.torch);
 });
 

@@ -14,7 +14,7 @@ export interface ChoiceProps<Value> {
 }
 
 interface Props<Value> extends ChoiceProps<Value> {
-  /** Shares the row's width equally, as quick amounts do. */
+  /** Fills the row's width, as quick amounts do. */
   stretch?: boolean;
 }
 
@@ -65,6 +65,6 @@ const useStyles = themedStyles(({colors, tints}) => ({
     borderColor: colors.border,
     backgroundColor: colors.panel,
   },
-  stretched: {flex: 1, paddingHorizontal: 4, borderRadius: radius.input},
+  stretched: {flexGrow: 1, paddingHorizontal: 8, borderRadius: radius.input},
   chosen: {borderColor: colors.link, backgroundColor: tints.blue.fill},
 }));

@@ -20,7 +20,6 @@ interface Props {
   icon?: IconName;
   destructive?: boolean;
   busy?: boolean;
-  visible?: boolean;
   /** Shown under the text, such as a `Notice`. */
   children?: ReactNode;
 }
@@ -36,16 +35,12 @@ export default function ConfirmDialog({
   icon,
   destructive,
   busy,
-  visible = true,
   children,
 }: Props): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
-    <Overlay
-      visible={visible}
-      label={title}
-      onDismiss={() => busy || onCancel()}>
+    <Overlay label={title} onDismiss={() => busy || onCancel()}>
       <View style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
           <Column align="center" gap={8}>

@@ -10,8 +10,7 @@ interface Props<Values> {
   name: keyof Values & string;
   label: string;
   hint?: string;
-  /** These guide the picker. The form's own rules still decide. */
-  min?: Day;
+  /** Guides the picker. The form's own rules still decide. */
   max?: Day;
 }
 
@@ -20,7 +19,6 @@ export default function DateField<Values>({
   name,
   label,
   hint,
-  min,
   max,
 }: Props<Values>): ReactElement {
   const error = fieldError(form, name);
@@ -31,7 +29,6 @@ export default function DateField<Values>({
         value={String(form.values[name] ?? '')}
         onChange={day => void form.setFieldValue(name, day)}
         invalid={Boolean(error)}
-        min={min}
         max={max}
       />
     </Field>

@@ -21,13 +21,13 @@ function partOfDay(hour: number): 'morning' | 'afternoon' | 'evening' {
 export default function GreetingHeader({name, children}: Props): ReactElement {
   const {t} = useTranslation();
   return (
-    <Row style={useStyles().header}>
-      <Avatar name={name} size={48} />
+    <Row gap={8} style={useStyles().header}>
+      <Avatar name={name} size={44} />
       <Column fill gap={0}>
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
           {t(`common.good_${partOfDay(new Date().getHours())}`)}
         </Text>
-        <Text color="secondary" numberOfLines={1}>
+        <Text color="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {name}
         </Text>
       </Column>

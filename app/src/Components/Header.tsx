@@ -11,15 +11,12 @@ export interface HeaderProps {
   title?: string;
   /** A tab's header: a large title at the left and no back button. */
   large?: boolean;
-  /** Replaces going back. */
-  onBack?(): void;
   action?: ReactNode;
 }
 
 export default function Header({
   title,
   large,
-  onBack,
   action,
 }: HeaderProps): ReactElement {
   const {t} = useTranslation();
@@ -30,7 +27,7 @@ export default function Header({
         <IconButton
           icon="chevron-back"
           label={t('common.back')}
-          onPress={onBack ?? (() => navigation.goBack())}
+          onPress={() => navigation.goBack()}
         />
       )}
       <Text
@@ -38,6 +35,7 @@ export default function Header({
         variant={large ? 'headline' : 'heading'}
         center={!large}
         numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
         style={styles.title}>
         {title}
       </Text>

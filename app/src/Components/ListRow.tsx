@@ -4,6 +4,7 @@ import {space, type ColorRole, type Tone} from '../constant/theme';
 import Column from './Column';
 import Icon, {type IconName} from './Icon';
 import IconDisc from './IconDisc';
+import Row from './Row';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -55,29 +56,30 @@ export default function ListRow({
           square={compact}
         />
       )}
-      <Column fill gap={1}>
-        <Text
-          numberOfLines={titleLines}
-          variant="rowTitle"
-          color={destructive ? 'danger' : 'heading'}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
-      </Column>
-      {value || trailing ? (
-        <Column gap={2} align="flex-end" style={styles.end}>
-          {value ? (
-            <Text
-              variant={compact ? 'meta' : 'strong'}
-              color={valueColor}
-              numberOfLines={compact ? 2 : undefined}
-              style={styles.value}>
-              {value}
-            </Text>
-          ) : null}
-          {trailing}
+      <Row wrap style={styles.middle}>
+        <Column gap={1} style={styles.words}>
+          <Text
+            numberOfLines={titleLines}
+            variant="rowTitle"
+            color={destructive ? 'danger' : 'heading'}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="meta">{subtitle}</Text> : null}
         </Column>
-      ) : null}
+        {value || trailing ? (
+          <Column gap={2} align="flex-end" style={styles.end}>
+            {value ? (
+              <Text
+                variant={compact ? 'meta' : 'strong'}
+                color={valueColor}
+                style={styles.value}>
+                {value}
+              </Text>
+            ) : null}
+            {trailing}
+          </Column>
+        ) : null}
+      </Row>
       {onPress && !destructive && !trailing && (compact || !value) && (
         <Icon name="chevron-forward" size={16} color="secondary" />
       )}
@@ -103,7 +105,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: space.gap,
   },
-  end: {maxWidth: '45%'},
-  value: {textAlign: 'right', maxWidth: '100%'},
+  middle: {flex: 1, rowGap: 4, columnGap: 8},
+  // Left with less than this, the words take the whole line and the value moves below them.
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: 100},
+  end: {maxWidth: '100%'},
+  value: {maxWidth: '100%'},
   disabled: {opacity: 0.5},
 });

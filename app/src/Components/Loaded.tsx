@@ -12,7 +12,6 @@ export interface QueryResult<Data> {
 interface Props<Data> {
   query: QueryResult<Data>;
   skeleton?: ReactNode;
-  errorTitle?: string;
   children(data: Data): ReactNode;
 }
 
@@ -20,7 +19,6 @@ interface Props<Data> {
 export default function Loaded<Data>({
   query,
   skeleton,
-  errorTitle,
   children,
 }: Props<Data>): ReactNode {
   if (query.currentData !== undefined) return children(query.currentData);
@@ -28,7 +26,6 @@ export default function Loaded<Data>({
   return (
     <ErrorState
       error={query.error}
-      title={errorTitle}
       onRetry={query.refetch}
       busy={query.isFetching}
     />

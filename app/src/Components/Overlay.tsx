@@ -11,7 +11,6 @@ import {useReducedMotion} from 'react-native-reanimated';
 import {themedStyles} from '../context/theme';
 
 interface Props {
-  visible: boolean;
   label: string;
   /** A tap outside, Android's back button or the Escape key. */
   onDismiss(): void;
@@ -22,11 +21,10 @@ const InsideOverlay = createContext(false);
 
 /** The dimmed layer under sheets and dialogs. */
 export default function Overlay({
-  visible,
   label,
   onDismiss,
   children,
-}: Props): ReactElement | null {
+}: Props): ReactElement {
   const styles = useStyles();
   const nested = useContext(InsideOverlay);
   const animationType = useReducedMotion() ? 'none' : 'fade';
@@ -46,8 +44,7 @@ export default function Overlay({
   );
 
   // iOS can leave a modal stuck when one above it closes in the same instant, so it gets only one.
-  if (nested && Platform.OS === 'ios')
-    return visible ? <Portal>{layer}</Portal> : null;
+  if (nested && Platform.OS === 'ios') return <Portal>{layer}</Portal>;
 
   return (
     <Modal
@@ -56,7 +53,6 @@ export default function Overlay({
       navigationBarTranslucent
       aria-label={label}
       animationType={animationType}
-      visible={visible}
       onRequestClose={onDismiss}>
       <GestureHandlerRootView style={styles.fill}>
         <InsideOverlay value>

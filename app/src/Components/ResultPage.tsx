@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {radius, space} from '../constant/theme';
 import {useTheme} from '../context/theme';
 import Column from './Column';
@@ -31,18 +31,19 @@ export default function ResultPage({
   const {colors, tints} = useTheme();
   const look = OUTCOMES[outcome];
   const halo = {backgroundColor: tints[look.tone].fill};
+  // A short phone keeps its room for the outcome and the buttons.
+  const size = useWindowDimensions().height < 700 ? 112 : 164;
   return (
     <Column gap={space.section} style={styles.page}>
-      <View style={styles.discs}>
-        <View style={[styles.disc, styles.outer, halo]} />
-        <View style={[styles.disc, styles.middle, halo]} />
+      <View style={[styles.discs, {height: size}]}>
+        <View style={[styles.disc, styles.outer, halo, {width: size}]} />
+        <View style={[styles.disc, halo, {width: size * 0.76}]} />
         <View
           style={[
             styles.disc,
-            styles.inner,
-            {backgroundColor: colors[look.fill]},
+            {width: size * 0.52, backgroundColor: colors[look.fill]},
           ]}>
-          <Icon name={icon ?? look.icon} size={48} color="onAction" />
+          <Icon name={icon ?? look.icon} size={size * 0.3} color="onAction" />
         </View>
       </View>
       <Column gap={8} aria-live="polite">
@@ -62,7 +63,7 @@ export default function ResultPage({
 
 const styles = StyleSheet.create({
   page: {flexGrow: 1, justifyContent: 'center'},
-  discs: {height: 164, alignItems: 'center', justifyContent: 'center'},
+  discs: {alignItems: 'center', justifyContent: 'center'},
   disc: {
     position: 'absolute',
     aspectRatio: 1,
@@ -70,7 +71,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  outer: {width: 164, opacity: 0.45},
-  middle: {width: 124},
-  inner: {width: 86},
+  outer: {opacity: 0.45},
 });

@@ -21,7 +21,7 @@ import Overlay from './Overlay';
 import Row from './Row';
 import Text from './Text';
 
-interface Props {
+export interface SheetProps {
   title: string;
   subtitle?: string;
   onClose(): void;
@@ -29,8 +29,6 @@ interface Props {
   onOpened?(): void;
   /** Typed text would be lost, so closing asks first. */
   dirty?: boolean;
-  /** Defaults to true: mounting the sheet only while it is open also gives a fresh form. */
-  visible?: boolean;
   children: ReactNode;
 }
 
@@ -53,9 +51,8 @@ export default function Sheet({
   onClose,
   onOpened,
   dirty = false,
-  visible = true,
   children,
-}: Props): ReactElement {
+}: SheetProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -82,7 +79,7 @@ export default function Sheet({
   }
 
   return (
-    <Overlay visible={visible} label={title} onDismiss={dismiss}>
+    <Overlay label={title} onDismiss={dismiss}>
       <BottomSheet
         ref={sheet}
         animationConfigs={SLIDE}
@@ -103,19 +100,19 @@ export default function Sheet({
               setContentHeight(event.nativeEvent.layout.height)
             }
             style={[styles.content, {paddingBottom: insets.bottom + 20}]}>
-            <Row align="flex-start">
-              <Column fill gap={2} style={styles.titles}>
-                <Text role="heading" variant="title">
+            <Column gap={2}>
+              <Row align="flex-start">
+                <Text role="heading" variant="title" style={styles.title}>
                   {title}
                 </Text>
-                {subtitle ? <Text color="secondary">{subtitle}</Text> : null}
-              </Column>
-              <IconButton
-                icon="close"
-                label={t('common.close')}
-                onPress={dismiss}
-              />
-            </Row>
+                <IconButton
+                  icon="close"
+                  label={t('common.close')}
+                  onPress={dismiss}
+                />
+              </Row>
+              {subtitle ? <Text color="secondary">{subtitle}</Text> : null}
+            </Column>
             {children}
           </Column>
         </BottomSheetScrollView>
@@ -148,5 +145,5 @@ const useStyles = themedStyles(({colors}) => ({
     backgroundColor: colors.border,
   },
   content: {paddingHorizontal: 20},
-  titles: {paddingTop: 8},
+  title: {flex: 1, paddingTop: 8},
 }));

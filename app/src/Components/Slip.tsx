@@ -27,7 +27,7 @@ export function SlipLine({
   testID,
 }: LineProps): ReactElement {
   return (
-    <Row accessible align="baseline" gap={16}>
+    <Row accessible wrap align="baseline" style={line.row}>
       <Text
         variant={total ? 'strong' : 'body'}
         color={total ? 'heading' : 'secondary'}
@@ -64,8 +64,9 @@ export function SlipRule(): ReactElement {
 }
 
 const line = StyleSheet.create({
-  label: {maxWidth: '62%'},
-  value: {flex: 1, textAlign: 'right'},
+  row: {rowGap: 0},
+  label: {flexShrink: 1},
+  value: {flexGrow: 1, flexShrink: 1, textAlign: 'right'},
 });
 
 const useStyles = themedStyles(({colors}) => ({

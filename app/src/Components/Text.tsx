@@ -25,7 +25,7 @@ export default function Text({
   const ink = tone ? tints[tone].ink : colors[color ?? role.color];
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={role.maxScale}
       {...rest}
       style={[role.style, {color: ink}, center && {textAlign: 'center'}, style]}
     />

@@ -23,7 +23,7 @@ function ToastPill({
   return (
     <Row role="status" gap={8} style={[styles.pill, {marginTop}]}>
       <Icon name={ICONS[type] ?? 'information-circle'} color="white" />
-      <Text variant="label" color="white" style={styles.text}>
+      <Text variant="label" color="white" numberOfLines={3} style={styles.text}>
         {message}
       </Text>
     </Row>

@@ -12,6 +12,8 @@ export const fonts = {
 interface TypeRole {
   style: TextStyle;
   color: ColorRole;
+  /** How far the phone's text-size setting may enlarge it. */
+  maxScale: number;
 }
 
 function role(
@@ -21,7 +23,9 @@ function role(
   more?: TextStyle,
 ): TypeRole {
   const lineHeight = Math.round(fontSize * (fontSize > 20 ? 1.2 : 1.4));
-  return {style: {fontSize, fontFamily, lineHeight, ...more}, color};
+  // Big type is legible already, and grown further it breaks amounts across lines.
+  const maxScale = fontSize > 20 ? 1.3 : 2;
+  return {style: {fontSize, fontFamily, lineHeight, ...more}, color, maxScale};
 }
 
 export const typography = {

@@ -7,8 +7,9 @@ import ListRow from '../../Components/ListRow';
 import Screen from '../../Components/Screen';
 import {useLocation} from '../../hooks/useLocation';
 import {useHelperProfile} from '../../service/roadside';
+import AssistsUnderWay from './components/AssistsUnderWay';
 import Call911 from './components/Call911';
-import HelpCards from './components/HelpCards';
+import GetHelpCard from './components/GetHelpCard';
 
 function statusKey({opted_in, available}: HelperProfile) {
   if (!opted_in) return 'help.status_out';
@@ -22,7 +23,8 @@ export default function HelpTab(): ReactElement {
   const {data: profile, refetch} = useHelperProfile();
   return (
     <Screen tab title={t('help.title')} onRefresh={refetch}>
-      <HelpCards />
+      <AssistsUnderWay />
+      <GetHelpCard />
       <Call911 location={location} />
       <Group title={t('help.help_others')}>
         {location.problem !== 'denied' && (

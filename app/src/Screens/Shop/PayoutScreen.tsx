@@ -26,9 +26,7 @@ function PayoutFacts({payout}: {payout: Payout}): ReactElement {
   return (
     <>
       <Column gap={8} align="center">
-        <Text variant="balance" maxFontSizeMultiplier={1.4}>
-          {formatMoney(payout.amount_cents)}
-        </Text>
+        <Text variant="balance">{formatMoney(payout.amount_cents)}</Text>
         <Row gap={8} wrap>
           <PayoutStatePill status={payout.status} />
           <TestMoneyLabel />

@@ -1,10 +1,8 @@
 import {changeProfile} from '@vms/core/api/accounts';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import Button from '../../../Components/Button';
-import FormFailure from '../../../Components/FormFailure';
+import FormSheet from '../../../Components/FormSheet';
 import ListRow from '../../../Components/ListRow';
-import Sheet from '../../../Components/Sheet';
 import TextField from '../../../Components/TextField';
 import {useForm} from '../../../hooks/useForm';
 import {useUser} from '../../../hooks/useUser';
@@ -23,7 +21,7 @@ function NameSheet({onClose}: {onClose(): void}): ReactElement {
     },
   });
   return (
-    <Sheet title={t('account.edit_name')} dirty={form.dirty} onClose={onClose}>
+    <FormSheet form={form} title={t('account.edit_name')} onClose={onClose}>
       <TextField
         form={form}
         name="display_name"
@@ -33,13 +31,7 @@ function NameSheet({onClose}: {onClose(): void}): ReactElement {
         returnKeyType="done"
         onSubmitEditing={form.submit}
       />
-      <FormFailure form={form} />
-      <Button
-        label={t('common.save')}
-        busy={form.isSubmitting}
-        onPress={form.submit}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import Button from '../../../Components/Button';
 import Column from '../../../Components/Column';
 import HeroCard from '../../../Components/HeroCard';
+import HeroFacts from '../../../Components/HeroFacts';
 import Icon from '../../../Components/Icon';
 import Row from '../../../Components/Row';
 import Text from '../../../Components/Text';
@@ -46,26 +47,18 @@ export default function RequestCard({
           color="onHero"
         />
       </Row>
-      <Row align="flex-start">
-        {[
-          [t('help.needs'), needsText(request.needs)],
-          [
-            t('help.asked'),
-            minutes < 1
-              ? t('help.just_now')
-              : t('help.minutes_ago', {count: minutes}),
-          ],
-        ].map(([label, value]) => (
-          <Column key={label} fill gap={0}>
-            <Text variant="caption" color="onHero">
-              {label}
-            </Text>
-            <Text variant="rowTitle" color="onHero">
-              {value}
-            </Text>
-          </Column>
-        ))}
-      </Row>
+      <HeroFacts
+        facts={[
+          {label: t('help.needs'), value: needsText(request.needs)},
+          {
+            label: t('help.asked'),
+            value:
+              minutes < 1
+                ? t('help.just_now')
+                : t('help.minutes_ago', {count: minutes}),
+          },
+        ]}
+      />
       <Button
         compact
         kind="onHero"

@@ -39,6 +39,7 @@ export default function Stages({state}: {state: AssistState}): ReactElement {
           <Text
             variant="caption"
             center
+            maxFontSizeMultiplier={1.1}
             color={index === reached ? 'heading' : 'secondary'}>
             {t(`help.stage_${stage}`)}
           </Text>

@@ -53,6 +53,7 @@ export default function CodePanel({code}: {code?: ShownCode}): ReactElement {
               variant={side < 260 ? 'strong' : 'heading'}
               color="black"
               center
+              maxFontSizeMultiplier={1.1}
               style={styles.typed}>
               {inGroupsOfFour(code.nonce)}
             </Text>

@@ -1,6 +1,7 @@
 import {formatMoney} from '@vms/core/money';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import Button from '../../../Components/Button';
 import Card from '../../../Components/Card';
 import Column from '../../../Components/Column';
@@ -19,8 +20,8 @@ export default function PayBalance({onTopUp}: {onTopUp(): void}): ReactElement {
 
   return (
     <Card>
-      <Row>
-        <Column fill gap={0}>
+      <Row wrap>
+        <Column gap={0} style={styles.balance}>
           <Text variant="meta">
             {t(empty ? 'pay.empty' : 'wallet.balance')}
           </Text>
@@ -49,3 +50,5 @@ export default function PayBalance({onTopUp}: {onTopUp(): void}): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({balance: {flexGrow: 1, flexBasis: 130}});

@@ -4,6 +4,7 @@ import {MIN_OVERRIDE_CENTS} from '@vms/core/savings/amount';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../../Components/Button';
+import FormSheet from '../../../Components/FormSheet';
 import MoneyField from '../../../Components/MoneyField';
 import Row from '../../../Components/Row';
 import TestMoneyLabel from '../../../Components/TestMoneyLabel';
@@ -16,7 +17,6 @@ import {useWallet} from '../../../service/wallet';
 import SavedCard from '../../Wallet/components/SavedCard';
 import {stageOf} from '../usePlan';
 import {usePlanAction} from '../usePlanAction';
-import FormSheet from './FormSheet';
 
 const schema = changePlan.body?.fork('monthly_cents', cents =>
   cents.required(),
@@ -65,7 +65,7 @@ export default function AmountSheet({
           : undefined
       }
       form={form}
-      submitLabel={isNew ? t('plan.start', {amount}) : undefined}
+      submit={isNew ? {label: t('plan.start', {amount})} : undefined}
       onClose={onClose}>
       <MoneyField
         large

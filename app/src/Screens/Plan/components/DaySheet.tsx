@@ -2,11 +2,11 @@ import {changePlan, type Plan} from '@vms/core/api/plan';
 import {LAST_CONTRIBUTION_DAY as last} from '@vms/core/savings/schedule';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import FormSheet from '../../../Components/FormSheet';
 import TextField from '../../../Components/TextField';
 import {useForm} from '../../../hooks/useForm';
 import {savePlan} from '../../../service/plan';
 import {toast} from '../../../service/toast';
-import FormSheet from './FormSheet';
 
 const schema = changePlan.body?.fork('contribution_day', day => day.required());
 

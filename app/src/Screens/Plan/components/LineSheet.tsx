@@ -4,12 +4,12 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../../Components/Button';
 import DateField from '../../../Components/DateField';
+import FormSheet from '../../../Components/FormSheet';
 import MoneyField from '../../../Components/MoneyField';
 import {useForm} from '../../../hooks/useForm';
 import {formatDay} from '../../../lib/dates';
 import {savePlanLine} from '../../../service/plan';
 import {toast} from '../../../service/toast';
-import FormSheet from './FormSheet';
 
 export default function LineSheet({
   line,

@@ -3,12 +3,11 @@ import {formatMoney} from '@vms/core/money';
 import type {ReactElement} from 'react';
 import Column from '../../../Components/Column';
 import HeroCard from '../../../Components/HeroCard';
+import HeroFacts from '../../../Components/HeroFacts';
 import Pill from '../../../Components/Pill';
 import Row from '../../../Components/Row';
 import TestMoneyLabel from '../../../Components/TestMoneyLabel';
 import Text from '../../../Components/Text';
-import {radius, space} from '../../../constant/theme';
-import {themedStyles} from '../../../context/theme';
 import {t} from '../../../i18n';
 import {formatDay} from '../../../lib/dates';
 import {ordinalDay} from '../ordinalDay';
@@ -31,21 +30,7 @@ function amountNote({
     : t('plan.confirmed_note');
 }
 
-function Fact({label, value}: {label: string; value: string}): ReactElement {
-  return (
-    <Column fill gap={2}>
-      <Text variant="caption" color="onHero">
-        {label}
-      </Text>
-      <Text variant="strong" color="onHero">
-        {value}
-      </Text>
-    </Column>
-  );
-}
-
 export default function PlanHero({plan}: {plan: Plan}): ReactElement {
-  const styles = useStyles();
   const state = stageOf(plan);
   const {on, amount_cents, is_retry} = plan.next_charge;
   const willCharge = state === 'active' && amount_cents > 0;
@@ -58,11 +43,7 @@ export default function PlanHero({plan}: {plan: Plan}): ReactElement {
       </Row>
       <Column gap={2}>
         <Row wrap gap={6} align="baseline">
-          <Text
-            testID="monthly-amount"
-            variant="balance"
-            color="onHero"
-            maxFontSizeMultiplier={1.3}>
+          <Text testID="monthly-amount" variant="balance" color="onHero">
             {formatMoney(amount_cents)}
           </Text>
           <Text variant="rowTitle" color="onHero">
@@ -71,25 +52,19 @@ export default function PlanHero({plan}: {plan: Plan}): ReactElement {
         </Row>
         <Text color="onHero">{amountNote(plan)}</Text>
       </Column>
-      <Row align="flex-start" style={styles.strip}>
-        <Fact
-          label={t('plan.contribution_day')}
-          value={ordinalDay(plan.contribution_day)}
-        />
-        <Fact
-          label={t(is_retry ? 'plan.next_retry' : 'plan.next_charge')}
-          value={willCharge ? formatDay(on) : t('plan.no_charge')}
-        />
-      </Row>
+      <HeroFacts
+        facts={[
+          {
+            label: t('plan.contribution_day'),
+            value: ordinalDay(plan.contribution_day),
+          },
+          {
+            label: t(is_retry ? 'plan.next_retry' : 'plan.next_charge'),
+            value: willCharge ? formatDay(on) : t('plan.no_charge'),
+          },
+        ]}
+      />
       <MonthProgress plan={plan} color="onHero" />
     </HeroCard>
   );
 }
-
-const useStyles = themedStyles(({colors}) => ({
-  strip: {
-    padding: space.gap,
-    borderRadius: radius.input,
-    backgroundColor: colors.heroPanel,
-  },
-}));

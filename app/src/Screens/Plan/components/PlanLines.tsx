@@ -14,6 +14,9 @@ import NoLines from './NoLines';
 /** More than a screen holds. The rest are drawn after the screen has opened. */
 const DRAWN_AT_ONCE = 12;
 
+const isCovered = ({saved_cents, est_cost_cents}: PlanLine): boolean =>
+  est_cost_cents > 0 && saved_cents >= est_cost_cents;
+
 export default function PlanLines({lines}: {lines: PlanLine[]}): ReactElement {
   const {t} = useTranslation();
   const offline = useOffline();
@@ -29,18 +32,30 @@ export default function PlanLines({lines}: {lines: PlanLine[]}): ReactElement {
           <ListRow
             key={line.interval_id}
             icon="construct-outline"
-            tone={line.saved_cents >= line.est_cost_cents ? 'success' : 'blue'}
+            tone={isCovered(line) ? 'success' : 'blue'}
             title={line.service_type}
             titleLines={2}
             subtitle={t('plan.line_due', {
               vehicle: line.vehicle_name,
               day: formatDay(line.due_on),
             })}
-            value={formatMoney(line.est_cost_cents)}
+            value={
+              line.est_cost_cents > 0
+                ? formatMoney(line.est_cost_cents)
+                : undefined
+            }
             trailing={
-              <Text variant="caption">
-                {t('plan.line_saved', {amount: formatMoney(line.saved_cents)})}
-              </Text>
+              line.est_cost_cents > 0 ? (
+                <Text variant="caption">
+                  {t('plan.line_saved', {
+                    amount: formatMoney(line.saved_cents),
+                  })}
+                </Text>
+              ) : (
+                <Text variant="label" color="link">
+                  {t('plan.add_cost')}
+                </Text>
+              )
             }
             disabled={offline}
             onPress={() => setEditing(line)}

@@ -21,7 +21,7 @@ export default function ReceiptHead({
         <Text variant="strong" center>
           {receipt.business_name}
         </Text>
-        <Text variant="balance" center maxFontSizeMultiplier={1.4}>
+        <Text variant="balance" center>
           {formatMoney(receipt.amount_cents)}
         </Text>
       </Column>

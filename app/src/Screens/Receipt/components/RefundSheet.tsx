@@ -6,10 +6,8 @@ import {
 import {centsToDecimal, formatMoney} from '@vms/core/money';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import Button from '../../../Components/Button';
-import FormFailure from '../../../Components/FormFailure';
+import FormSheet from '../../../Components/FormSheet';
 import MoneyField from '../../../Components/MoneyField';
-import Sheet from '../../../Components/Sheet';
 import {useForm} from '../../../hooks/useForm';
 import {useOffline} from '../../../hooks/useOffline';
 import {centsIn} from '../../../lib/readForm';
@@ -45,10 +43,18 @@ export default function RefundSheet({receipt, onClose}: Props): ReactElement {
   const cents = centsIn(form.values.amount_cents);
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={t('receipt.refund')}
       subtitle={t('receipt.refund_text')}
       dirty={cents !== leftCents && form.dirty && !form.isSubmitting}
+      submit={{
+        kind: 'danger',
+        disabled: offline,
+        label: cents
+          ? t('receipt.refund_confirm', {amount: formatMoney(cents)})
+          : t('receipt.refund'),
+      }}
       onClose={onClose}>
       <MoneyField
         large
@@ -59,18 +65,6 @@ export default function RefundSheet({receipt, onClose}: Props): ReactElement {
         hint={t('receipt.refund_hint', {amount: left})}
         readOnly={form.isSubmitting}
       />
-      <FormFailure form={form} />
-      <Button
-        kind="danger"
-        label={
-          cents
-            ? t('receipt.refund_confirm', {amount: formatMoney(cents)})
-            : t('receipt.refund')
-        }
-        busy={form.isSubmitting}
-        disabled={offline}
-        onPress={form.submit}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

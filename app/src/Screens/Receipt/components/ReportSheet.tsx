@@ -1,10 +1,8 @@
 import {openDispute} from '@vms/core/api/disputes';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import Button from '../../../Components/Button';
 import Chips from '../../../Components/Chips';
-import FormFailure from '../../../Components/FormFailure';
-import Sheet from '../../../Components/Sheet';
+import FormSheet from '../../../Components/FormSheet';
 import TextField from '../../../Components/TextField';
 import {useForm} from '../../../hooks/useForm';
 import {useOpenDispute} from '../../../service/payments';
@@ -36,10 +34,12 @@ export default function ReportSheet({paymentId, onClose}: Props): ReactElement {
   });
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={t('receipt.report')}
       subtitle={t('receipt.report_text')}
       dirty={form.values.reason !== ''}
+      submit={{kind: 'danger', label: t('receipt.send_report')}}
       onClose={onClose}>
       <Chips
         label={t('receipt.topic')}
@@ -55,13 +55,6 @@ export default function ReportSheet({paymentId, onClose}: Props): ReactElement {
         name="reason"
         label={t('receipt.what_happened')}
       />
-      <FormFailure form={form} />
-      <Button
-        kind="danger"
-        label={t('receipt.send_report')}
-        busy={form.isSubmitting}
-        onPress={form.submit}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

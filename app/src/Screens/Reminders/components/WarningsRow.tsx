@@ -4,10 +4,8 @@ import type {Warnings} from '@vms/core/garage/records';
 import {milesText} from '@vms/core/garage/wording';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import Button from '../../../Components/Button';
-import FormFailure from '../../../Components/FormFailure';
+import FormSheet from '../../../Components/FormSheet';
 import ListRow from '../../../Components/ListRow';
-import Sheet from '../../../Components/Sheet';
 import TextField from '../../../Components/TextField';
 import {useForm} from '../../../hooks/useForm';
 import {useAppSelector} from '../../../redux/hooks';
@@ -39,10 +37,11 @@ function WarningsSheet({
     },
   });
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={t('alerts.warn_me')}
       subtitle={t('alerts.warn_text')}
-      dirty={form.dirty}
+
       onClose={onClose}>
       <FieldPair>
         <TextField
@@ -58,13 +57,7 @@ function WarningsSheet({
           label={t('alerts.miles_ahead')}
         />
       </FieldPair>
-      <FormFailure form={form} />
-      <Button
-        label={t('common.save')}
-        busy={form.isSubmitting}
-        onPress={form.submit}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -1,9 +1,7 @@
 import {isPayCode, PAY_CODE_LENGTH} from '@vms/core/payCode';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import Button from '../../../Components/Button';
-import FormFailure from '../../../Components/FormFailure';
-import Sheet from '../../../Components/Sheet';
+import FormSheet from '../../../Components/FormSheet';
 import TextField from '../../../Components/TextField';
 import {useForm} from '../../../hooks/useForm';
 import {holdCode} from '../../../service/sale';
@@ -24,10 +22,12 @@ export default function TypeCodeSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={t('scan.type_code')}
       subtitle={t('scan.type_code_text')}
       dirty={form.dirty && !form.failure}
+      submit={{label: t('scan.check_code')}}
       onClose={onClose}>
       <TextField
         form={form}
@@ -40,12 +40,6 @@ export default function TypeCodeSheet({
         returnKeyType="go"
         onSubmitEditing={form.submit}
       />
-      <FormFailure form={form} />
-      <Button
-        label={t('scan.check_code')}
-        busy={form.isSubmitting}
-        onPress={form.submit}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,27 +4,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Column from '../../../Components/Column';
 import HeroCard from '../../../Components/HeroCard';
+import HeroFacts from '../../../Components/HeroFacts';
 import type {QueryResult} from '../../../Components/Loaded';
 import Row from '../../../Components/Row';
 import Skeleton from '../../../Components/Skeleton';
 import TestMoneyLabel from '../../../Components/TestMoneyLabel';
 import Text from '../../../Components/Text';
 import {radius} from '../../../constant/theme';
-import {themedStyles} from '../../../context/theme';
 import {useOffline} from '../../../hooks/useOffline';
-
-function Figure({label, value}: {label: string; value: string}): ReactElement {
-  return (
-    <Column accessible gap={0}>
-      <Text variant="caption" color="onHero">
-        {label}
-      </Text>
-      <Text variant="rowTitle" color="onHero">
-        {value}
-      </Text>
-    </Column>
-  );
-}
 
 export default function TakingsCard({
   label,
@@ -34,7 +21,6 @@ export default function TakingsCard({
   query: QueryResult<DayTakings>;
 }): ReactElement {
   const {t} = useTranslation();
-  const styles = useStyles();
   const offline = useOffline();
   const {currentData: takings, error} = query;
 
@@ -48,11 +34,7 @@ export default function TakingsCard({
           <TestMoneyLabel />
         </Row>
         {takings ? (
-          <Text
-            testID="takings"
-            variant="balance"
-            color="onHero"
-            maxFontSizeMultiplier={1.3}>
+          <Text testID="takings" variant="balance" color="onHero">
             {formatMoney(takings.paid_cents - takings.refunded_cents)}
           </Text>
         ) : error ? (
@@ -67,34 +49,24 @@ export default function TakingsCard({
         )}
       </Column>
       {takings ? (
-        <Row spread wrap gap={8} style={styles.strip}>
-          <Figure
-            label={t('shop.payments')}
-            value={takings.payment_count.toLocaleString('en-US')}
-          />
-          <Figure
-            label={t('shop.charged')}
-            value={formatMoney(takings.paid_cents)}
-          />
-          <Figure
-            label={t('shop.refunded')}
-            value={formatMoney(takings.refunded_cents)}
-          />
-        </Row>
+        <HeroFacts
+          facts={[
+            {
+              label: t('shop.payments'),
+              value: takings.payment_count.toLocaleString('en-US'),
+            },
+            {label: t('shop.charged'), value: formatMoney(takings.paid_cents)},
+            {
+              label: t('shop.refunded'),
+              value: formatMoney(takings.refunded_cents),
+            },
+          ]}
+        />
       ) : (
         !error && (
-          <Skeleton height={58} corner={radius.input} color="heroPanel" />
+          <Skeleton height={62} corner={radius.input} color="heroPanel" />
         )
       )}
     </HeroCard>
   );
 }
-
-const useStyles = themedStyles(({colors}) => ({
-  strip: {
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-    borderRadius: radius.input,
-    backgroundColor: colors.heroPanel,
-  },
-}));

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {IntervalStatus} from '@vms/core/garage/due';
 import type {ReadingLog} from '@vms/core/garage/records';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import Card from '../../../Components/Card';
 import Column from '../../../Components/Column';
 import Divider from '../../../Components/Divider';
@@ -54,10 +55,10 @@ export default function IntervalCard({
           tone={status.state === 'ok' ? 'blue' : look.tone}
         />
         <Column fill gap={0}>
-          <Row gap={6} align="flex-start">
-            <Column fill>
-              <Text variant="strong">{status.service_type}</Text>
-            </Column>
+          <Row wrap spread gap={4} align="flex-start">
+            <Text variant="strong" style={styles.name}>
+              {status.service_type}
+            </Text>
             <Pill {...look} />
           </Row>
           <Text variant="meta">{everyText(status)}</Text>
@@ -79,3 +80,5 @@ export default function IntervalCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({name: {flexGrow: 1, flexBasis: 120}});

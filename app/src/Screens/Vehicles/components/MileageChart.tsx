@@ -59,6 +59,7 @@ function Line({readings, first, last}: LineProps): ReactElement {
           <LineChart
             areaChart
             disableScroll
+            allowFontScaling={false}
             data={data}
             width={plotWidth}
             height={HEIGHT}

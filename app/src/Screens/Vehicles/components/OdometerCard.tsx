@@ -6,26 +6,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Column from '../../../Components/Column';
 import HeroCard from '../../../Components/HeroCard';
-import Row from '../../../Components/Row';
+import HeroFacts from '../../../Components/HeroFacts';
 import Text from '../../../Components/Text';
-import {radius} from '../../../constant/theme';
-import {themedStyles} from '../../../context/theme';
 import {useToday} from '../../../hooks/useToday';
 import {spentInLastYear} from '../spending';
 import {joinFacts, whenText} from '../wording';
-
-function Figure({value, label}: {value: string; label: string}): ReactElement {
-  return (
-    <Column accessible fill gap={0} style={useStyles().figure}>
-      <Text variant="heading" color="onHero">
-        {value}
-      </Text>
-      <Text variant="caption" color="onHero">
-        {label}
-      </Text>
-    </Column>
-  );
-}
 
 interface Props {
   summary: VehicleSummary;
@@ -49,11 +34,7 @@ export default function OdometerCard({summary, services}: Props): ReactElement {
               : 'mileage.true_mileage',
           )}
         </Text>
-        <Text
-          testID="odometer"
-          variant="figure"
-          color="onHero"
-          maxFontSizeMultiplier={1.3}>
+        <Text testID="odometer" variant="figure" color="onHero">
           {milesText(odometer_mi)}
         </Text>
         <Text color="onHero">
@@ -64,25 +45,20 @@ export default function OdometerCard({summary, services}: Props): ReactElement {
           )}
         </Text>
       </Column>
-      <Row gap={8} align="stretch">
-        <Figure
-          value={perDay}
-          label={t(pace.since ? 'mileage.per_day' : 'mileage.per_day_assumed')}
-        />
-        <Figure
-          value={formatMoney(spentInLastYear(services, today))}
-          label={t('services.spent_year')}
-        />
-      </Row>
+      <HeroFacts
+        facts={[
+          {
+            label: t(
+              pace.since ? 'mileage.per_day' : 'mileage.per_day_assumed',
+            ),
+            value: perDay,
+          },
+          {
+            label: t('services.spent_year'),
+            value: formatMoney(spentInLastYear(services, today)),
+          },
+        ]}
+      />
     </HeroCard>
   );
 }
-
-const useStyles = themedStyles(({colors}) => ({
-  figure: {
-    paddingHorizontal: 12,
-    paddingVertical: 10,
-    borderRadius: radius.input,
-    backgroundColor: colors.heroPanel,
-  },
-}));

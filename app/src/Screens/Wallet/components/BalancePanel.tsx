@@ -24,11 +24,7 @@ function Balance(): ReactElement {
   if (data) {
     return (
       <>
-        <Text
-          testID="balance"
-          variant="balance"
-          color="onHero"
-          maxFontSizeMultiplier={1.3}>
+        <Text testID="balance" variant="balance" color="onHero">
           {formatMoney(data.balance_cents)}
         </Text>
         {data.pending_cents > 0 && (

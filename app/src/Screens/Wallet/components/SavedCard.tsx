@@ -26,6 +26,7 @@ export default function SavedCard(): ReactElement {
   return (
     <Card flush>
       <ListRow
+        compact
         icon="card-outline"
         title={card}
         subtitle={progress ?? t('wallet.card_use')}

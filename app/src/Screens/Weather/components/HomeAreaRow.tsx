@@ -3,8 +3,8 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../../Components/Button';
 import FormFailure from '../../../Components/FormFailure';
+import FormSheet from '../../../Components/FormSheet';
 import ListRow from '../../../Components/ListRow';
-import Sheet from '../../../Components/Sheet';
 import TextField from '../../../Components/TextField';
 import {useForm} from '../../../hooks/useForm';
 import {useUser} from '../../../hooks/useUser';
@@ -38,10 +38,24 @@ function HomeAreaSheet({onClose}: {onClose(): void}): ReactElement {
   });
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={t('place.home_area')}
       subtitle={t('place.home_text')}
-      dirty={form.dirty}
+
+      footer={
+        home_area && (
+          <>
+            <FormFailure form={removal} />
+            <Button
+              kind="link"
+              label={t('place.home_remove')}
+              busy={removal.isSubmitting}
+              onPress={removal.submit}
+            />
+          </>
+        )
+      }
       onClose={onClose}>
       <TextField
         form={form}
@@ -53,22 +67,7 @@ function HomeAreaSheet({onClose}: {onClose(): void}): ReactElement {
         returnKeyType="done"
         onSubmitEditing={form.submit}
       />
-      <FormFailure form={form} />
-      <Button
-        label={t('common.save')}
-        busy={form.isSubmitting}
-        onPress={form.submit}
-      />
-      <FormFailure form={removal} />
-      {home_area && (
-        <Button
-          kind="link"
-          label={t('place.home_remove')}
-          busy={removal.isSubmitting}
-          onPress={removal.submit}
-        />
-      )}
-    </Sheet>
+    </FormSheet>
   );
 }
 

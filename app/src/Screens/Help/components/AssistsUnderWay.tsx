@@ -5,8 +5,8 @@ import PromptCard from '../../../Components/PromptCard';
 import {useAppSelector} from '../../../redux/hooks';
 import {PROBLEM_ICONS, problemName} from '../labels';
 
-/** The way in to asking for help, and the way back to an assist under way. */
-export default function HelpCards(): ReactElement {
+/** The way back to an assist under way. */
+export default function AssistsUnderWay(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {as_requester: mine, as_helper: theirs} = useAppSelector(
@@ -16,23 +16,13 @@ export default function HelpCards(): ReactElement {
     navigation.navigate('Assist', {assistId});
   return (
     <>
-      {mine ? (
+      {mine && (
         <PromptCard
           icon={PROBLEM_ICONS[mine.problem_type]}
           tone="warning"
           title={t(`help.state_${mine.state}`)}
           text={problemName(mine.problem_type)}
           action={{label: t('help.view_request'), onPress: open(mine.id)}}
-        />
-      ) : (
-        <PromptCard
-          icon="help-buoy-outline"
-          title={t('help.prompt_title')}
-          text={t('help.prompt_text')}
-          action={{
-            label: t('help.get_help'),
-            onPress: () => navigation.navigate('GetHelp'),
-          }}
         />
       )}
       {theirs && (
