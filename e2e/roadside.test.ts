@@ -15,12 +15,10 @@ import {
   field,
   fillIn,
   openTab,
-  screenshot,
   see,
   seeNo,
   tap,
 } from './support/actions';
-import {expectAccessible} from './support/accessibility';
 import {lose} from './support/counter';
 import {usePhones} from './support/phones';
 import {
@@ -35,62 +33,47 @@ import {
 const {server, openPhone} = usePhones();
 const LONG_NAME = 'Maximiliana-Wolfeschlegelsteinhausen Sample';
 
-test.each([
-  ['light', {}],
-  ['dark-small', {dark: true, small: true}],
-])(
-  'an assist runs from request to resolution on two phones (%s)',
-  async (name, look) => {
-    const spot = newSpot();
-    const position = milesFrom(spot, 3, 60);
-    const helper = await helperAt(server, position, {
-      display_name: LONG_NAME,
-      equipment: ['tow_strap'],
-    });
-    const driverPhone = await openPhone({
-      as: await server.driver(),
-      ...at(spot),
-      ...look,
-    });
-    const check = async (phone, screen) => {
-      await expectAccessible(phone);
-      await screenshot(phone, `${screen}-${name}`);
-    };
+test('an assist runs from request to resolution on two phones', async () => {
+  const spot = newSpot();
+  const position = milesFrom(spot, 3, 60);
+  const helper = await helperAt(server, position, {
+    display_name: LONG_NAME,
+    equipment: ['tow_strap'],
+  });
+  const driverPhone = await openPhone({
+    as: await server.driver(),
+    ...at(spot),
+  });
 
-    await tap(driverPhone, 'Get help');
-    await see(driverPhone, '1 helper nearby');
-    await check(driverPhone, 'get-help');
-    await tap(driverPhone, 'Request help');
-    await see(driverPhone, 'Choose what is wrong.');
-    await choose(driverPhone, 'Other');
-    await turnOn(driverPhone, 'checkbox', 'I need a tow strap');
-    await fillIn(driverPhone, {
-      'Note (optional)': 'Blue van in the <b>ditch</b>',
-    });
-    await tap(driverPhone, 'Request help');
-    await see(driverPhone, 'Looking for a helper');
+  await tap(driverPhone, 'Get help');
+  await see(driverPhone, '1 helper nearby');
+  await tap(driverPhone, 'Request help');
+  await see(driverPhone, 'Choose what is wrong.');
+  await choose(driverPhone, 'Other');
+  await turnOn(driverPhone, 'checkbox', 'I need a tow strap');
+  await fillIn(driverPhone, {
+    'Note (optional)': 'Blue van in the <b>ditch</b>',
+  });
+  await tap(driverPhone, 'Request help');
+  await see(driverPhone, 'Looking for a helper');
 
-    const helperPhone = await openPhone({as: helper, ...at(position), ...look});
-    await openNearbyRequests(helperPhone);
-    await see(helperPhone, 'Tow strap');
-    await check(helperPhone, 'nearby');
-    await tap(helperPhone, /^Accept/);
-    await see(helperPhone, 'Blue van in the <b>ditch</b>');
-    await see(helperPhone, formatCoordinates(spot));
-    await check(helperPhone, 'active-assist');
-    await see(driverPhone, LONG_NAME.split(' ')[0]);
-    await see(driverPhone, '3 mi away');
-    await check(driverPhone, 'request-accepted');
+  const helperPhone = await openPhone({as: helper, ...at(position)});
+  await openNearbyRequests(helperPhone);
+  await see(helperPhone, 'Tow strap');
+  await tap(helperPhone, /^Accept/);
+  await see(helperPhone, 'Blue van in the <b>ditch</b>');
+  await see(helperPhone, formatCoordinates(spot));
+  await see(driverPhone, LONG_NAME.split(' ')[0]);
+  await see(driverPhone, '3 mi away');
 
-    await tap(helperPhone, 'Arrived');
-    await see(driverPhone, 'Helper has arrived');
-    await tap(helperPhone, 'Resolved');
-    await see(helperPhone, 'Thank you for helping.');
-    await see(driverPhone, /^Glad you're moving again/);
-    await tap(driverPhone, 'Done');
-    await button(driverPhone, 'Get help').waitFor();
-  },
-);
+  await tap(helperPhone, 'Arrived');
+  await see(driverPhone, 'Helper has arrived');
+  await tap(helperPhone, 'Resolved');
+  await see(helperPhone, 'Thank you for helping.');
+  await see(driverPhone, /^Glad you're moving again/);
+  await tap(driverPhone, 'Done');
+  await button(driverPhone, 'Get help').waitFor();
+});
 
 test('an active assist reopens after a restart, with no signal too, until the helper withdraws', async () => {
   const {spot, helper, driver} = await assistAfter(server, ['accept'], {

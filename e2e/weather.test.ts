@@ -6,16 +6,7 @@ import {
   reply,
   startStandIn,
 } from '../server/test/support/standIn';
-import {
-  button,
-  fillIn,
-  openTab,
-  screenshot,
-  see,
-  seeBalance,
-  tap,
-} from './support/actions';
-import {expectAccessible} from './support/accessibility';
+import {button, fillIn, openTab, see, seeBalance, tap} from './support/actions';
 import {codeOn, seeFigure} from './support/counter';
 import {usePhones} from './support/phones';
 import {at} from './support/roadside';
@@ -37,39 +28,28 @@ beforeEach(() => {
   );
 });
 
-test.each([
-  ['light', {}],
-  ['dark-small', {dark: true, small: true}],
-])(
-  'Home flags the rain, and Weather shows five days (%s)',
-  async (name, look) => {
-    const phone = await openPhone({
-      as: await server.driver(),
-      ...IN_DENVER,
-      ...look,
-    });
-    const credit = phone.getByRole('link', {
-      name: 'Weather data by Open-Meteo.com',
-    });
-    await see(phone, 'Rain likely tomorrow');
-    await credit.scrollIntoViewIfNeeded();
-    await expectAccessible(phone);
-    await screenshot(phone, `home-weather-${name}`);
+test('Home flags the rain, and Weather shows five days', async () => {
+  const phone = await openPhone({
+    as: await server.driver(),
+    ...IN_DENVER,
+  });
+  const credit = phone.getByRole('link', {
+    name: 'Weather data by Open-Meteo.com',
+  });
+  await see(phone, 'Rain likely tomorrow');
+  await credit.scrollIntoViewIfNeeded();
 
-    await tap(phone, /^41°F · Partly cloudy/);
-    for (const day of [
-      '52° / 35°',
-      '48° / 38°',
-      '44° / 34°',
-      '34° / 21°',
-      '40° / 19°',
-    ])
-      await see(phone, day);
-    await credit.waitFor();
-    await expectAccessible(phone);
-    await screenshot(phone, `weather-${name}`);
-  },
-);
+  await tap(phone, /^41°F · Partly cloudy/);
+  for (const day of [
+    '52° / 35°',
+    '48° / 38°',
+    '44° / 34°',
+    '34° / 21°',
+    '40° / 19°',
+  ])
+    await see(phone, day);
+  await credit.waitFor();
+});
 
 test('when the source fails, the saved forecast is shown with its time, after a restart too', async () => {
   const phone = await openPhone({as: await server.driver(), ...IN_DENVER});

@@ -5,11 +5,12 @@ import {expect} from 'vitest';
 const MIN_TARGET = 44;
 
 /** Checks what is on screen against WCAG 2.1 AA, and that every control is 44 points each way. */
-export async function expectAccessible(page: Page) {
-  await page.evaluate(axe.source);
+export async function accessFaults(page: Page) {
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
   const violations = await page.evaluate(async () => {
     const {violations} = await window.axe.run({
       runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
+      resultTypes: ['violations'],
       // A phone scrolls by touch, and Chromium gives scrollers the keyboard by itself.
       rules: {'scrollable-region-focusable': {enabled: false}},
     });
@@ -36,5 +37,9 @@ export async function expectAccessible(page: Page) {
           ),
       MIN_TARGET,
     );
-  expect([...violations, ...smallTargets]).toEqual([]);
+  return [...violations, ...smallTargets];
+}
+
+export async function expectAccessible(page: Page) {
+  expect(await accessFaults(page)).toEqual([]);
 }

@@ -10,7 +10,7 @@ import {testClock} from '../../server/test/support/clock';
 import {useTestServer} from '../../server/test/support/server';
 import {chromiumPath, NO_CHROMIUM} from './chromium';
 
-const SIZES = {
+export const SIZES = {
   regular: {width: 390, height: 844},
   small: {width: 320, height: 640},
 };
