@@ -31,7 +31,7 @@ test.skipIf(!chromiumPath)(
     const [driver, shop] = ['driver', 'shop'].map(name =>
       page.frameLocator(`iframe[name=${name}]`),
     );
-    await see(driver, '$374.50');
+    await see(driver, '$400.00');
     await screenshot(page, 'demo');
     await tap(driver, 'Pay');
     await tap(shop, 'Scan');

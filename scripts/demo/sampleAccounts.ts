@@ -98,7 +98,7 @@ export async function seedSamples({
       ).token,
     );
   const driver = await signUp(SAMPLE_ACCOUNTS.driver);
-  const shop = await signUp(SAMPLE_ACCOUNTS.shop);
+  await signUp(SAMPLE_ACCOUNTS.shop);
 
   const approve = vendorCommands.find(
     command => command.name === 'vendors approve',
@@ -109,12 +109,6 @@ export async function seedSamples({
   const {setup_url} = await driver<{setup_url: string}>('/wallet/card');
   await nobody(setup_url, {test_card: 'approves'});
   await driver('/wallet/topup', {amount_cents: 40_000});
-  const {nonce} = await driver<{nonce: string}>('/pay-tokens');
-  await shop('/charges', {
-    nonce,
-    service_type: 'Inspection',
-    amount_cents: 2_550,
-  });
 
   await driver(
     '/me',
