@@ -1,6 +1,6 @@
-import {useFocusEffect} from '@react-navigation/native';
+import {useIsFocused} from '@react-navigation/native';
 import type {Plan} from '@vms/core/api/plan';
-import {useCallback} from 'react';
+import {useEffect} from 'react';
 import type {QueryResult} from '../../Components/Loaded';
 import {useAppSelector} from '../../redux/hooks';
 import {planQuery, refreshPlan} from '../../service/plan';
@@ -14,6 +14,9 @@ export function stageOf({monthly_cents, status}: Plan): PlanStage {
 /** The plan, read again whenever its screen comes into view or the garage syncs a change. */
 export function usePlan(): QueryResult<Plan> {
   const garageVersion = useAppSelector(state => state.garage.replica.cursor);
-  useFocusEffect(useCallback(refreshPlan, [garageVersion]));
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (focused) refreshPlan();
+  }, [focused, garageVersion]);
   return planQuery.useQuery();
 }
