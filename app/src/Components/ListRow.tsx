@@ -56,7 +56,7 @@ export default function ListRow({
           square={compact}
         />
       )}
-      <Row wrap style={styles.middle}>
+      <Row wrap gap={8} style={styles.middle}>
         <Column gap={1} style={styles.words}>
           <Text
             numberOfLines={titleLines}
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: space.gap,
   },
-  middle: {flex: 1, rowGap: 4, columnGap: 8},
+  middle: {flex: 1},
   // Left with less than this, the words take the whole line and the value moves below them.
   words: {flexGrow: 1, flexShrink: 1, flexBasis: 100},
   end: {maxWidth: '100%'},

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import AddCard from '../../../Components/AddCard';
 import Button from '../../../Components/Button';
 import Card from '../../../Components/Card';
@@ -33,6 +34,7 @@ export default function SavedCard(): ReactElement {
         trailing={
           <Button
             kind="link"
+            style={styles.change}
             label={t('wallet.change')}
             spokenLabel={t('wallet.change_card')}
             disabled={disabled}
@@ -43,3 +45,5 @@ export default function SavedCard(): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({change: {paddingHorizontal: 0}});
