@@ -104,10 +104,10 @@ export async function awaitActivity(
     if (
       activity.version !== seen ||
       watchers.isClosing ||
-      isAbandoned() ||
       performance.now() + RECHECK_MS > deadline
     )
       return activity;
     await nextChance;
+    if (isAbandoned()) return activity;
   }
 }

@@ -22,9 +22,10 @@ export const shopBalances: RawBuilder<unknown> = sql`
     from payments where payout_id is null group by vendor_id
   ) as unreleased on unreleased.id = vendors.id`;
 
+// With `not exists`, the planner would read every open dispute to answer one shop.
 function isPayableAt(now: Date): RawBuilder<boolean> {
   return sql`payments.created_at <= ${later(now, -REFUND_WINDOW_MS)}
-    and not exists (select from disputes where payment_id = payments.id and status = 'open')`;
+    and (select status from disputes where payment_id = payments.id) is distinct from 'open'`;
 }
 
 /**
