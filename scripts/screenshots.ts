@@ -2,8 +2,6 @@
 import {mkdir, mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {later} from '@vms/core/duration';
-import {REPEAT_PAYMENT_WARNING_MS} from '@vms/core/payCode';
 import {chromium, type Page} from 'playwright-core';
 import {choose, fillIn, see, tap} from '../e2e/support/actions';
 import {chromiumPath, NO_CHROMIUM} from '../e2e/support/chromium';
@@ -55,8 +53,6 @@ if (!chromiumPath) throw new Error(NO_CHROMIUM);
 await mkdir(FOLDER, {recursive: true});
 const dataFolder = await mkdtemp(join(tmpdir(), 'vms-screenshots-'));
 const server = await startDemo({PORT: '0', DATA_DIR: dataFolder});
-// Moves past the sample payment, which would warn the clerk of a repeat.
-server.services.clock.now = () => later(new Date(), REPEAT_PAYMENT_WARNING_MS);
 const browser = await chromium.launch({executablePath: chromiumPath});
 try {
   const page = await browser.newPage({
