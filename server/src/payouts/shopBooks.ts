@@ -22,7 +22,7 @@ export const shopBalances: RawBuilder<unknown> = sql`
     from payments where payout_id is null group by vendor_id
   ) as unreleased on unreleased.id = vendors.id`;
 
-// With `not exists`, the planner would read every open dispute to answer one shop.
+// A scalar subquery, so that one shop's balance never reads other shops' disputes.
 function isPayableAt(now: Date): RawBuilder<boolean> {
   return sql`payments.created_at <= ${later(now, -REFUND_WINDOW_MS)}
     and (select status from disputes where payment_id = payments.id) is distinct from 'open'`;
